@@ -1,0 +1,21 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module-resolver',
+      {
+        alias: {
+          '@api': './src/api',
+          '@app': './src/app',
+          '@assets': './assets',
+          '@components': './src/components',
+          '@features': './src/features',
+          '@services': './src/services',
+          '@utils': './src/utils',
+        },
+      },
+    ],
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};
