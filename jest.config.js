@@ -1,3 +1,24 @@
+// These packages ship JSX, Flow or ES modules, which Jest cannot run as is.
+const TRANSFORMED_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@lobehub',
+  'react-native',
+  'lucide-react-native',
+  'nanoid',
+  'standard-navigation',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+  // With a cold cache, a file's first render also transforms its lazy imports.
+  testTimeout: 60_000,
 };
