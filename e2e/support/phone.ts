@@ -148,7 +148,7 @@ export class Phone {
     const stopHolding = await this.interceptRequests(
       method,
       pathMatcher,
-      route => void heldRoutes.push(route),
+      route => heldRoutes.push(route),
     );
     return async () => {
       await stopHolding();
