@@ -1,0 +1,395 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "next_attempt_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+    )
+    op.create_table(
+        "platform_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "scopes",
+            postgresql.ARRAY(
+                sa.Enum("customer", "rider", "reviewer", name="scope", native_enum=False, length=32)
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_platform_keys")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_platform_keys_secret_hash")),
+    )
+    op.create_table(
+        "vendors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("business_name", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("postcode", sa.Text(), nullable=True),
+        sa.Column(
+            "city",
+            sa.Enum("Leeds", "Hull", name="cityname", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("cuisine", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("hygiene_rating", sa.Integer(), nullable=True),
+        sa.Column("hygiene_register_id", sa.Text(), nullable=True),
+        sa.Column(
+            "verification_status",
+            sa.Enum(
+                "unsubmitted",
+                "pending",
+                "approved",
+                "rejected",
+                name="verificationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payout_account_id", sa.Text(), nullable=True),
+        sa.Column(
+            "payout_status",
+            sa.Enum(
+                "none", "incomplete", "active", name="payoutstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vendors")),
+        sa.UniqueConstraint("email", name=op.f("uq_vendors_email")),
+        sa.UniqueConstraint("payout_account_id", name=op.f("uq_vendors_payout_account_id")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vendor_id"], ["vendors.id"], name=op.f("fk_auth_sessions_vendor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_vendor_id"), "auth_sessions", ["vendor_id"], unique=False
+    )
+    op.create_table(
+        "dishes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "main",
+                "small_plate",
+                "bakery",
+                "pastry",
+                "sushi",
+                "salad",
+                "sandwich",
+                "deli",
+                "soup",
+                "catering",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "dietary_tags",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "vegan",
+                    "vegetarian",
+                    "gluten_free",
+                    name="dietarytag",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "allergens",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "celery",
+                    "gluten",
+                    "crustaceans",
+                    "eggs",
+                    "fish",
+                    "lupin",
+                    "milk",
+                    "molluscs",
+                    "mustard",
+                    "tree_nuts",
+                    "peanuts",
+                    "sesame",
+                    "soya",
+                    "sulphites",
+                    name="allergen",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("menu_price_pence", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("default_description", sa.Text(), nullable=False),
+        sa.Column("custom_co2_per_portion_kg", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_dishes_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dishes")),
+    )
+    op.create_index(op.f("ix_dishes_vendor_id"), "dishes", ["vendor_id"], unique=False)
+    op.create_table(
+        "live_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vendor_id"], ["vendors.id"], name=op.f("fk_live_sessions_vendor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_live_sessions")),
+        sa.UniqueConstraint("token", name=op.f("uq_live_sessions_token")),
+    )
+    op.create_index(
+        "uq_live_sessions_open_vendor_id",
+        "live_sessions",
+        ["vendor_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("dish_id", sa.Uuid(), nullable=False),
+        sa.Column("price_pence", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("sold_count", sa.Integer(), nullable=False),
+        sa.Column("window_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("window_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "fulfilment",
+            sa.Enum(
+                "collect",
+                "delivery",
+                "both",
+                name="listingfulfilment",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "live", "sold_out", "ended", name="listingstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("live_mode_featured", sa.Boolean(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "sold_count BETWEEN 0 AND quantity", name=op.f("ck_listings_sold_count_within_quantity")
+        ),
+        sa.ForeignKeyConstraint(["dish_id"], ["dishes.id"], name=op.f("fk_listings_dish_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_listings_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+        sa.UniqueConstraint(
+            "vendor_id", "idempotency_key", name=op.f("uq_listings_vendor_id_idempotency_key")
+        ),
+    )
+    op.create_index(op.f("ix_listings_dish_id"), "listings", ["dish_id"], unique=False)
+    op.create_index(
+        "ix_listings_unended",
+        "listings",
+        ["window_end"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'ended'"),
+    )
+    op.create_index(
+        op.f("ix_listings_vendor_id_window_end"),
+        "listings",
+        ["vendor_id", "window_end"],
+        unique=False,
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("dish_id", sa.Uuid(), nullable=False),
+        sa.Column("dish_name", sa.Text(), nullable=False),
+        sa.Column(
+            "dish_category",
+            sa.Enum(
+                "main",
+                "small_plate",
+                "bakery",
+                "pastry",
+                "sushi",
+                "salad",
+                "sandwich",
+                "deli",
+                "soup",
+                "catering",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "allergens",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "celery",
+                    "gluten",
+                    "crustaceans",
+                    "eggs",
+                    "fish",
+                    "lupin",
+                    "milk",
+                    "molluscs",
+                    "mustard",
+                    "tree_nuts",
+                    "peanuts",
+                    "sesame",
+                    "soya",
+                    "sulphites",
+                    name="allergen",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("co2_per_portion_kg", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("unit_price_pence", sa.Integer(), nullable=False),
+        sa.Column("item_total_pence", sa.Integer(), nullable=False),
+        sa.Column("platform_fee_pence", sa.Integer(), nullable=False),
+        sa.Column("vendor_net_pence", sa.Integer(), nullable=False),
+        sa.Column("delivery_fee_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "fulfilment",
+            sa.Enum("collect", "delivery", name="orderfulfilment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("customer_initial", sa.Text(), nullable=False),
+        sa.Column("pickup_code", sa.Text(), nullable=False),
+        sa.Column("collect_by", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "placed",
+                "ready",
+                "collected",
+                "cancelled",
+                "no_show",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("app", "live_link", name="ordersource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payable_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "item_total_pence = platform_fee_pence + vendor_net_pence",
+            name=op.f("ck_orders_amounts_balance"),
+        ),
+        sa.ForeignKeyConstraint(["dish_id"], ["dishes.id"], name=op.f("fk_orders_dish_id")),
+        sa.ForeignKeyConstraint(["listing_id"], ["listings.id"], name=op.f("fk_orders_listing_id")),
+        sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_orders_vendor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("idempotency_key", name=op.f("uq_orders_idempotency_key")),
+    )
+    op.create_index(op.f("ix_orders_listing_id"), "orders", ["listing_id"], unique=False)
+    op.create_index(
+        "uq_orders_open_pickup_code",
+        "orders",
+        ["vendor_id", "pickup_code"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('placed', 'ready')"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        "uq_orders_open_pickup_code",
+        table_name="orders",
+        postgresql_where=sa.text("status IN ('placed', 'ready')"),
+    )
+    op.drop_index(op.f("ix_orders_listing_id"), table_name="orders")
+    op.drop_table("orders")
+    op.drop_index(op.f("ix_listings_vendor_id_window_end"), table_name="listings")
+    op.drop_index(
+        "ix_listings_unended", table_name="listings", postgresql_where=sa.text("status <> 'ended'")
+    )
+    op.drop_index(op.f("ix_listings_dish_id"), table_name="listings")
+    op.drop_table("listings")
+    op.drop_index(
+        "uq_live_sessions_open_vendor_id",
+        table_name="live_sessions",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_table("live_sessions")
+    op.drop_index(op.f("ix_dishes_vendor_id"), table_name="dishes")
+    op.drop_table("dishes")
+    op.drop_index(op.f("ix_auth_sessions_vendor_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("vendors")
+    op.drop_table("platform_keys")
+    op.drop_table("outgoing_emails")

@@ -1,0 +1,31 @@
+"""Base schemas. Attributes are snake_case in Python and camelCase in JSON."""
+
+from typing import Any
+
+from marshmallow import Schema, fields
+
+
+def convert_to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word.capitalize() for word in other_words)
+
+
+class RequestSchema(Schema):
+    def on_bind_field(self, field_name: str, field: fields.Field[Any]) -> None:
+        field.data_key = field.data_key or convert_to_camel_case(field_name)
+
+
+class ResponseSchema(RequestSchema):
+    """A response always has every field. One that can be null declares allow_none."""
+
+    def on_bind_field(self, field_name: str, field: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field)
+        field.required = True
+
+
+class ErrorSchema(ResponseSchema):
+    code = fields.String()
+    message = fields.String()
+    field_messages = fields.Dict(
+        keys=fields.String(), values=fields.List(fields.String()), data_key="fields"
+    )

@@ -1,0 +1,58 @@
+"""The application factory."""
+
+from flask import Flask
+
+from nowtleft.api.error_handlers import init_error_handlers
+from nowtleft.api.http import init_http
+from nowtleft.api.rate_limits import init_rate_limits
+from nowtleft.auth import routes as auth_routes
+from nowtleft.auth import sockets as auth_sockets
+from nowtleft.auth.guards import init_jwt
+from nowtleft.config import Config
+from nowtleft.database import init_database
+from nowtleft.jobs import init_celery
+from nowtleft.mail import outbox  # noqa: F401
+from nowtleft.mail.smtp import init_mail
+from nowtleft.openapi import init_api
+from nowtleft.orders import models as order_models  # noqa: F401
+from nowtleft.photos import routes as photo_routes
+from nowtleft.photos.storage import init_photo_storage
+from nowtleft.platform_keys import sockets as platform_sockets
+from nowtleft.realtime.server import create_socketio
+from nowtleft.services import Services
+from nowtleft.system import routes as system_routes
+from nowtleft.vendors import routes as vendor_routes
+
+BLUEPRINTS = [
+    auth_routes.blueprint,
+    photo_routes.blueprint,
+    system_routes.blueprint,
+    vendor_routes.blueprint,
+]
+
+SOCKET_MODULES = [
+    auth_sockets,
+    platform_sockets,
+]
+
+
+def create_app(config: Config, services: Services) -> Flask:
+    app = Flask("nowtleft")
+    app.secret_key = config.secret_key.get_secret_value()
+    app.extensions.update(config=config, services=services)
+
+    init_database(app, config)
+    init_celery(app, config)
+    init_mail(app, config)
+    init_photo_storage(app, config)
+    init_jwt(app)
+    init_rate_limits(app, config)
+    init_api(app, BLUEPRINTS)
+    init_error_handlers(app)
+
+    socketio = create_socketio(app, config, services)
+    for module in SOCKET_MODULES:
+        module.register_socket_handlers(socketio)
+
+    init_http(app, config)
+    return app

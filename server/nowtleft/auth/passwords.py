@@ -1,0 +1,23 @@
+"""Password hashing."""
+
+from functools import cache
+from secrets import token_hex
+
+from werkzeug.security import check_password_hash, generate_password_hash
+
+from nowtleft.thread_pool import run_in_thread_pool
+
+
+def hash_password(password: str) -> str:
+    return run_in_thread_pool(lambda: generate_password_hash(password))
+
+
+@cache
+def get_unmatchable_hash() -> str:
+    return hash_password(token_hex())
+
+
+def verify_password(password_hash: str | None, password: str) -> bool:
+    """Take the same time when password_hash is None, so timing does not reveal an account."""
+    compared_hash = password_hash or get_unmatchable_hash()
+    return run_in_thread_pool(lambda: check_password_hash(compared_hash, password))

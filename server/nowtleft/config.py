@@ -1,0 +1,46 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from typing import Annotated
+
+from flask import current_app
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+class Config(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    cors_origins: Annotated[list[str], NoDecode] = []
+    trusted_proxy_count: int = 0
+
+    database_url: str
+    database_pool_size: int = 10
+    redis_url: str
+    redis_namespace: str = "nowtleft"
+    photo_storage_url: str = "var/photos"
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_use_tls: bool = True
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+    auth_rate_limit_per_ip: str = "30 per 10 minutes"
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, value: str | list[str]) -> list[str]:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, value: str) -> str:
+        return value.rstrip("/")
+
+
+def get_config() -> Config:
+    config: Config = current_app.extensions["config"]
+    return config

@@ -1,0 +1,75 @@
+"""Celery set-up, periodic job registration and task queueing."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task, shared_task
+from flask import Flask, current_app
+
+from nowtleft.config import Config
+from nowtleft.database import call_after_commit
+from nowtleft.services import get_services
+
+TASK_TIME_LIMIT_SECONDS = 600
+
+periodic_job_intervals: dict[str, timedelta] = {}
+
+
+def periodic_job(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:
+    """Register a task that runs every interval. It must be idempotent and catch up by itself."""
+
+    def register_job(function: Callable[[], None]) -> "Task[[], None]":
+        task_name = f"{function.__module__}.{function.__name__}"
+        periodic_job_intervals[task_name] = interval
+        return shared_task(name=task_name)(function)
+
+    return register_job
+
+
+def init_celery(app: Flask, config: Config) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=config.redis_url,
+        broker_transport_options={
+            "global_keyprefix": f"{config.redis_namespace}:",
+            "socket_timeout": 2,
+            "socket_connect_timeout": 2,
+            "max_retries": 0,
+        },
+        broker_connection_max_retries=None,
+        task_publish_retry=False,
+        task_ignore_result=True,
+        task_soft_time_limit=TASK_TIME_LIMIT_SECONDS,
+        worker_enable_remote_control=False,
+        worker_prefetch_multiplier=1,
+        beat_schedule={
+            task_name: {
+                "task": task_name,
+                "schedule": interval,
+                "options": {"expires": interval.total_seconds()},
+            }
+            for task_name, interval in periodic_job_intervals.items()
+        },
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery
+
+
+def get_celery() -> Celery:
+    celery: Celery = current_app.extensions["celery"]
+    return celery
+
+
+def send_task(task_name: str, arguments: tuple[str, ...]) -> None:
+    get_celery().tasks[task_name].apply_async(arguments)
+
+
+def enqueue_task(task: "Task[Any, Any]", *arguments: str) -> None:
+    """Queue task after the commit. It is lost if Redis is down, so a periodic job must catch up."""
+    call_after_commit(lambda: get_services().send_task(task.name, arguments))

@@ -1,0 +1,58 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from nowtleft.database import Model
+from nowtleft.dishes.models import Dish
+from nowtleft.vendors.models import Vendor
+
+
+class ListingFulfilment(StrEnum):
+    COLLECT = "collect"
+    DELIVERY = "delivery"
+    BOTH = "both"
+
+
+class ListingStatus(StrEnum):
+    LIVE = "live"
+    SOLD_OUT = "sold_out"
+    ENDED = "ended"
+
+
+class Listing(Model):
+    __tablename__ = "listings"
+    __table_args__ = (
+        CheckConstraint("sold_count BETWEEN 0 AND quantity", name="sold_count_within_quantity"),
+        UniqueConstraint("vendor_id", "idempotency_key"),
+        Index(None, "vendor_id", "window_end"),
+        Index("ix_listings_unended", "window_end", postgresql_where=text("status <> 'ended'")),
+    )
+
+    vendor_id: Mapped[UUID] = mapped_column(ForeignKey("vendors.id"))
+    dish_id: Mapped[UUID] = mapped_column(ForeignKey("dishes.id"), index=True)
+    price_pence: Mapped[int]
+    quantity: Mapped[int]
+    sold_count: Mapped[int] = mapped_column(default=0)
+    window_start: Mapped[datetime]
+    window_end: Mapped[datetime]
+    fulfilment: Mapped[ListingFulfilment]
+    description: Mapped[str] = mapped_column(default="")
+    status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.LIVE)
+    live_mode_featured: Mapped[bool] = mapped_column(default=False)
+    idempotency_key: Mapped[str | None]
+    version: Mapped[int] = mapped_column(default=1)
+    created_at: Mapped[datetime]
+
+    vendor: Mapped[Vendor] = relationship()
+    dish: Mapped[Dish] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def available_count(self) -> int:
+        return self.quantity - self.sold_count
+
+    def has_ended(self, now: datetime) -> bool:
+        """A listing ends at window_end even if the expiry job has not yet set its status."""
+        return self.status == ListingStatus.ENDED or self.window_end <= now

@@ -1,0 +1,38 @@
+"""The OpenAPI document, including the payloads of socket events."""
+
+import flask_smorest
+from flask import Flask
+from marshmallow import Schema, fields
+
+from nowtleft.api.schemas import ErrorSchema, ResponseSchema
+from nowtleft.vendors.schemas import VendorSchema
+
+API_VERSION = "1.0.0"
+
+
+class VendorEventsSchema(ResponseSchema):
+    """The payload of each event that the server sends on the default namespace."""
+
+    vendor_update = fields.Nested(VendorSchema, data_key="vendor:update")
+
+
+SOCKET_SCHEMAS: list[type[Schema]] = [
+    VendorEventsSchema,
+]
+
+
+class Api(flask_smorest.Api):
+    ERROR_SCHEMA = ErrorSchema
+
+
+def init_api(app: Flask, blueprints: list[flask_smorest.Blueprint]) -> None:
+    app.config.update(API_TITLE="Nowtleft", API_VERSION=API_VERSION, OPENAPI_VERSION="3.1.0")
+    security_schemes = {
+        "vendorToken": {"type": "http", "scheme": "bearer"},
+        "platformKey": {"type": "apiKey", "in": "header", "name": "X-API-Key"},
+    }
+    api = Api(app, spec_kwargs={"components": {"securitySchemes": security_schemes}})
+    for blueprint in blueprints:
+        api.register_blueprint(blueprint)
+    for schema in SOCKET_SCHEMAS:
+        api.spec.components.schema(schema.__name__.removesuffix("Schema"), schema=schema)

@@ -1,0 +1,25 @@
+"""The external dependencies that an entry point passes to create_app."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+
+import socketio
+from flask import current_app
+from flask_mail import Message
+
+
+@dataclass(frozen=True)
+class Services:
+    get_now: Callable[[], datetime]
+    send_mail: Callable[[Message], None]
+    send_task: Callable[[str, tuple[str, ...]], None]
+    """Queues the Celery task with the given name and arguments."""
+    socket_manager: socketio.Manager
+    """Tracks this process's sockets and delivers published events to them."""
+    event_publisher: socketio.Manager
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions["services"]
+    return services

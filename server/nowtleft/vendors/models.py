@@ -1,0 +1,62 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nowtleft.database import Model
+from nowtleft.vendors.cities import CityName
+
+
+class VerificationStatus(StrEnum):
+    UNSUBMITTED = "unsubmitted"
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class PayoutStatus(StrEnum):
+    NONE = "none"
+    INCOMPLETE = "incomplete"
+    ACTIVE = "active"
+
+
+class ListingBlocker(StrEnum):
+    VERIFICATION_REQUIRED = "verification_required"
+    PAYOUT_REQUIRED = "payout_required"
+
+
+class Vendor(Model):
+    """A food business. Its profile is null until it submits verification."""
+
+    __tablename__ = "vendors"
+
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str | None]
+    business_name: Mapped[str | None]
+    phone: Mapped[str | None]
+    address: Mapped[str | None]
+    postcode: Mapped[str | None]
+    city: Mapped[CityName | None]
+    cuisine: Mapped[str | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    hygiene_rating: Mapped[int | None]
+    hygiene_register_id: Mapped[str | None]
+    verification_status: Mapped[VerificationStatus] = mapped_column(
+        default=VerificationStatus.UNSUBMITTED
+    )
+    rejection_reason: Mapped[str | None]
+    submitted_at: Mapped[datetime | None]
+    reviewed_at: Mapped[datetime | None]
+    payout_account_id: Mapped[str | None] = mapped_column(unique=True)
+    payout_status: Mapped[PayoutStatus] = mapped_column(default=PayoutStatus.NONE)
+    created_at: Mapped[datetime]
+
+    @property
+    def listing_blocker(self) -> ListingBlocker | None:
+        """The first step that the vendor must complete before posting a listing."""
+        if self.verification_status != VerificationStatus.APPROVED:
+            return ListingBlocker.VERIFICATION_REQUIRED
+        if self.payout_status != PayoutStatus.ACTIVE:
+            return ListingBlocker.PAYOUT_REQUIRED
+        return None

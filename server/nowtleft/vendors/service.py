@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from nowtleft.database import db
+from nowtleft.realtime.events import publish_to_vendor
+from nowtleft.vendors.models import Vendor
+from nowtleft.vendors.schemas import VendorSchema
+
+vendor_schema = VendorSchema()
+
+
+def find_vendor_by_email(email: str) -> Vendor | None:
+    return db.session.scalar(select(Vendor).where(Vendor.email == email))
+
+
+def lock_vendor(vendor_id: UUID) -> Vendor:
+    """Reload the vendor under a row lock that does not block inserts of rows referencing it."""
+    return db.session.get_one(
+        Vendor, vendor_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def publish_vendor_update(vendor: Vendor) -> None:
+    publish_to_vendor(vendor.id, "vendor:update", vendor_schema.dump(vendor))
