@@ -1,2 +1,0 @@
-export const KEYCHAIN_KEY = 'keychain';
-export const STORAGE_KEY_PREFIX = 'storage:';

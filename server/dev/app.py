@@ -1,0 +1,31 @@
+"""The real application with stand-ins for external services, and the /dev routes."""
+
+from dataclasses import replace
+
+from flask import Flask
+
+from dev import routes
+from dev.clock import get_shifted_now
+from dev.config import DevelopmentConfig
+from dev.inbox import add_to_inbox
+from dev.tasks import send_or_run_task
+from nowtleft.app import create_app
+from nowtleft.production import create_services
+
+BLUEPRINTS = [
+    routes.blueprint,
+]
+
+
+def create_development_app() -> Flask:
+    config = DevelopmentConfig()
+    services = replace(
+        create_services(config),
+        get_now=get_shifted_now,
+        send_mail=add_to_inbox,
+        send_task=send_or_run_task,
+    )
+    app = create_app(config, services)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

@@ -1,0 +1,23 @@
+"""Development defaults. Environment variables still override them."""
+
+from typing import Annotated
+
+from pydantic import SecretStr
+from pydantic_settings import NoDecode
+
+from nowtleft.config import Config
+
+PLATFORM_KEY_SECRET = "dev-platform-key"
+
+
+class DevelopmentConfig(Config):
+    secret_key: SecretStr = SecretStr("development-secret-key-never-used-in-production")
+    public_url: str = "http://localhost:8000"
+    cors_origins: Annotated[list[str], NoDecode] = ["*"]  # noqa: RUF012
+    database_url: str = "postgresql://localhost/nowtleft_development"
+    database_pool_size: int = 5
+    redis_url: str = "redis://localhost:6379/0"
+    redis_namespace: str = "nowtleft-development"
+    smtp_host: str = "localhost"
+    mail_sender: str = "Nowtleft <hello@nowtleft.example>"
+    auth_rate_limit_per_ip: str = "10000 per minute"

@@ -1,0 +1,67 @@
+"""The /dev routes that tests and the simulator call. They are not in the OpenAPI document."""
+
+from typing import Any
+
+from flask_smorest import Blueprint
+from marshmallow import fields
+
+from dev.clock import set_clock
+from dev.inbox import list_inbox
+from dev.tasks import run_periodic_jobs
+from dev.vendors import create_trading_vendor
+from nowtleft.api.fields import EmailAddress, Latitude, Longitude, Text, Timestamp
+from nowtleft.api.schemas import RequestSchema
+from nowtleft.auth.schemas import AuthenticationSchema
+from nowtleft.auth.sessions import Authentication, start_session
+from nowtleft.clock import get_now
+from nowtleft.database import transaction
+from nowtleft.vendors.cities import CityName
+from nowtleft.vendors.models import PayoutStatus, VerificationStatus
+
+blueprint = Blueprint("dev", __name__, url_prefix="/dev")
+
+
+class VendorRequestSchema(RequestSchema):
+    city = fields.Enum(CityName, by_value=True)
+    lat = Latitude()
+    lng = Longitude()
+    business_name = Text(max_length=80)
+    email = EmailAddress()
+    password = Text(max_length=128)
+    verification_status = fields.Enum(VerificationStatus, by_value=True)
+    payout_status = fields.Enum(PayoutStatus, by_value=True)
+
+
+class MailQuerySchema(RequestSchema):
+    to = EmailAddress(load_default=None)
+
+
+class ClockRequestSchema(RequestSchema):
+    now = Timestamp(required=True, allow_none=True)
+
+
+@blueprint.post("/vendors")
+@blueprint.arguments(VendorRequestSchema)
+@blueprint.response(201, AuthenticationSchema)
+@transaction()
+def create_vendor(body: dict[str, Any]) -> Authentication:
+    return start_session(create_trading_vendor(**body))
+
+
+@blueprint.get("/mail")
+@blueprint.arguments(MailQuerySchema, location="query")
+def list_mail(query: dict[str, Any]) -> dict[str, Any]:
+    return {"items": list_inbox(query["to"]), "nextCursor": None}
+
+
+@blueprint.post("/clock")
+@blueprint.arguments(ClockRequestSchema)
+def update_clock(body: dict[str, Any]) -> dict[str, str]:
+    set_clock(body["now"])
+    return {"now": get_now().isoformat()}
+
+
+@blueprint.post("/jobs/run")
+def run_jobs() -> dict[str, str]:
+    run_periodic_jobs()
+    return {"status": "ok"}

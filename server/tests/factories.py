@@ -1,0 +1,82 @@
+"""Each factory commits one row. Keyword arguments override the model's attributes."""
+
+from datetime import timedelta
+from itertools import count
+
+from dev.vendors import create_trading_vendor
+from nowtleft.clock import get_now
+from nowtleft.database import db
+from nowtleft.dishes.models import Allergen, Category, Dish
+from nowtleft.listings.models import Listing, ListingFulfilment
+from nowtleft.money import calculate_platform_fee
+from nowtleft.orders.models import Order, OrderFulfilment
+
+pickup_code_counter = count()
+
+
+def save_row(row):
+    db.session.add(row)
+    db.session.commit()
+    return row
+
+
+def reload_row(row):
+    db.session.refresh(row)
+    return row
+
+
+def create_vendor(**overrides):
+    return save_row(create_trading_vendor(**overrides))
+
+
+def create_dish(vendor, **overrides):
+    defaults = {
+        "vendor_id": vendor.id,
+        "name": "Katsu curry",
+        "category": Category.MAIN,
+        "dietary_tags": [],
+        "allergens": [Allergen.GLUTEN],
+        "menu_price_pence": 900,
+        "created_at": get_now(),
+    }
+    return save_row(Dish(**defaults | overrides))
+
+
+def create_listing(vendor, dish=None, **overrides):
+    defaults = {
+        "vendor": vendor,
+        "dish": dish or create_dish(vendor),
+        "price_pence": 450,
+        "quantity": 5,
+        "window_start": get_now(),
+        "window_end": get_now() + timedelta(hours=1),
+        "fulfilment": ListingFulfilment.BOTH,
+        "created_at": get_now(),
+    }
+    return save_row(Listing(**defaults | overrides))
+
+
+def create_order(listing, quantity=1, **overrides):
+    """Insert an order without changing the listing's sold_count."""
+    item_total_pence = listing.price_pence * quantity
+    platform_fee_pence = calculate_platform_fee(item_total_pence)
+    defaults = {
+        "listing_id": listing.id,
+        "vendor_id": listing.vendor_id,
+        "dish_id": listing.dish_id,
+        "dish_name": listing.dish.name,
+        "dish_category": listing.dish.category,
+        "allergens": listing.dish.allergens,
+        "co2_per_portion_kg": listing.dish.co2_per_portion_kg,
+        "quantity": quantity,
+        "unit_price_pence": listing.price_pence,
+        "item_total_pence": item_total_pence,
+        "platform_fee_pence": platform_fee_pence,
+        "vendor_net_pence": item_total_pence - platform_fee_pence,
+        "fulfilment": OrderFulfilment.COLLECT,
+        "customer_initial": "S",
+        "pickup_code": f"{next(pickup_code_counter) % 10_000:04}",
+        "collect_by": listing.window_end,
+        "created_at": get_now(),
+    }
+    return save_row(Order(**defaults | overrides))
