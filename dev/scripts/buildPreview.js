@@ -3,7 +3,8 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const { PROJECT_ROOT } = require('./environment');
+
 const BUILD_DIRECTORY = path.join(PROJECT_ROOT, 'build/preview');
 const INPUT_DIRECTORIES = ['src', 'assets', 'dev'];
 const INPUT_FILES = ['package-lock.json', 'babel.config.js', 'metro.config.js'];

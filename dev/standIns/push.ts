@@ -1,0 +1,46 @@
+import type {
+  NotificationTarget,
+  PushService,
+  Unsubscribe,
+} from '@services/types';
+
+import { records, requestPermission, settings } from './state';
+
+const arrivalHandlers = new Set<(orderId: string) => void>();
+const pressHandlers = new Set<(target: NotificationTarget) => void>();
+
+function addHandler<T>(handlers: Set<T>, handler: T): Unsubscribe {
+  handlers.add(handler);
+  return () => {
+    handlers.delete(handler);
+  };
+}
+
+export function fireArrival(orderId: string): void {
+  arrivalHandlers.forEach(handler => handler(orderId));
+}
+
+export function pressNotification(target: NotificationTarget): void {
+  pressHandlers.forEach(handler => handler(target));
+}
+
+export const push: PushService = {
+  async register(token) {
+    records.deviceToken = token;
+  },
+  onArrival: handler => addHandler(arrivalHandlers, handler),
+  onPress: handler => addHandler(pressHandlers, handler),
+  async showLocal(notification) {
+    if (settings.notificationPermission === 'granted') {
+      records.notifications.push(notification);
+    }
+  },
+  async cancelLocal(notificationId) {
+    records.cancelledNotificationIds.push(notificationId);
+  },
+  getPermissionStatus: async () => settings.notificationPermission,
+  requestPermission: () => requestPermission('notificationPermission'),
+  async openSettings() {
+    records.settingsOpenCount += 1;
+  },
+};

@@ -1,0 +1,61 @@
+import { type Ref, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { DigitBoxes, type DigitBoxesProps } from './DigitBoxes';
+import { Field, type FieldProps } from './Field';
+
+interface CodeFieldProps
+  extends Omit<FieldProps, 'children' | 'counter'>,
+    Pick<DigitBoxesProps, 'value' | 'length'> {
+  ref?: Ref<TextInput>;
+  /** Receives at most `length` digits; other typed or pasted characters are removed. */
+  onChange: (code: string) => void;
+  autoFocus?: boolean;
+}
+
+/** A one-time code input: digit boxes under a transparent text input, so paste and autofill work. */
+export function CodeField({
+  ref,
+  value,
+  length,
+  onChange,
+  autoFocus,
+  ...fieldProps
+}: CodeFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field {...fieldProps}>
+      <View>
+        <View aria-hidden>
+          <DigitBoxes
+            value={value}
+            length={length}
+            isActive={isFocused}
+            hasError={Boolean(fieldProps.error)}
+          />
+        </View>
+        <TextInput
+          ref={ref}
+          aria-label={fieldProps.label}
+          value={value}
+          onChangeText={text =>
+            onChange(text.replace(/\D/g, '').slice(0, length))
+          }
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          autoFocus={autoFocus}
+          autoComplete="one-time-code"
+          inputMode="numeric"
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // iOS does not deliver touches to a view with an opacity of 0.01 or less.
+  input: { opacity: 0.02, color: 'transparent' },
+});

@@ -1,0 +1,29 @@
+import { Children, Fragment, isValidElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, type CardProps } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with a divider between each pair. */
+export function ListCard({
+  children,
+  style,
+  ...cardProps
+}: Omit<CardProps, 'onPress'>) {
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <Card {...cardProps} style={[styles.card, style]}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+});

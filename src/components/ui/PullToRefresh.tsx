@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { useTheme } from '@app/theme';
+
+/** A refetch started offline is paused, and its promise does not settle until the device reconnects. */
+const SPINNER_TIMEOUT_MS = 4000;
+
+interface PullToRefreshProps
+  extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A list's `refreshControl`. It spins only for a pull, not for a background refetch. */
+export function PullToRefresh({
+  onRefresh,
+  ...refreshControlProps
+}: PullToRefreshProps) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    const timeoutId = setTimeout(
+      () => setIsRefreshing(false),
+      SPINNER_TIMEOUT_MS,
+    );
+    try {
+      await onRefresh();
+    } finally {
+      clearTimeout(timeoutId);
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <RefreshControl
+      {...refreshControlProps}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.brandBorder}
+      colors={[colors.brandBorder]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

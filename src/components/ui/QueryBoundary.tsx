@@ -1,0 +1,51 @@
+import type { FetchStatus } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { SkeletonList } from './SkeletonList';
+
+interface QueryBoundaryProps<Data> {
+  query: {
+    data: Data | undefined;
+    isError: boolean;
+    fetchStatus: FetchStatus;
+    refetch: () => unknown;
+  };
+  skeleton?: ReactNode;
+  errorTitle?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the query's data whenever it has any, even after a failed refetch; otherwise its offline, error or loading state. */
+export function QueryBoundary<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  errorTitle,
+  children,
+}: QueryBoundaryProps<Data>): ReactNode {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        title="You're offline"
+        message="This will load by itself as soon as you're back online."
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <ErrorState
+        title={errorTitle}
+        isRetrying={query.fetchStatus === 'fetching'}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  return skeleton;
+}
