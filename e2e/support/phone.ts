@@ -23,7 +23,6 @@ type RemoveInterception = () => Promise<void>;
 /** The app in its own browser context, with controls for the emulated device. */
 export class Phone {
   private readonly sockets = new Set<WebSocketRoute>();
-  private isOffline = false;
   private isDroppingSocketEvents = false;
 
   private constructor(readonly page: Page, private readonly apiUrl: string) {}
@@ -123,14 +122,13 @@ export class Phone {
   }
 
   async goOffline(): Promise<void> {
-    this.isOffline = true;
     await this.page.context().setOffline(true);
+    // Offline emulation refuses new sockets but leaves open ones connected.
     await Promise.all([...this.sockets].map(socket => socket.close()));
     this.sockets.clear();
   }
 
   async goOnline(): Promise<void> {
-    this.isOffline = false;
     await this.page.context().setOffline(false);
   }
 
@@ -188,10 +186,7 @@ export class Phone {
     };
   }
 
-  private async proxySocket(socket: WebSocketRoute): Promise<void> {
-    if (this.isOffline) {
-      return socket.close();
-    }
+  private proxySocket(socket: WebSocketRoute): void {
     const server = socket.connectToServer();
     this.sockets.add(socket).add(server);
     server.onMessage(message => {
