@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+export type ConnectionStatus = 'connected' | 'reconnecting' | 'offline';
+
+interface ConnectionState {
+  isNetworkOnline: boolean;
+  /** False after a request times out or gets a 5xx, until one is answered. */
+  isServerAvailable: boolean;
+  /** True after a failed handshake, until one succeeds. */
+  hasSocketFailed: boolean;
+}
+
+// Only a failure changes the status, so neither start-up nor an immediate
+// reconnection displays the Offline bar.
+export const useConnectionStore = create<ConnectionState>(() => ({
+  isNetworkOnline: true,
+  isServerAvailable: true,
+  hasSocketFailed: false,
+}));
+
+function selectConnectionStatus(state: ConnectionState): ConnectionStatus {
+  if (!state.isNetworkOnline || !state.isServerAvailable) {
+    return 'offline';
+  }
+  return state.hasSocketFailed ? 'reconnecting' : 'connected';
+}
+
+export function getConnectionStatus(): ConnectionStatus {
+  return selectConnectionStatus(useConnectionStore.getState());
+}
+
+export function useConnectionStatus(): ConnectionStatus {
+  return useConnectionStore(selectConnectionStatus);
+}

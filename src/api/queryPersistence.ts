@@ -1,0 +1,73 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { getServices } from '@services/registry';
+import { DAY_MS } from '@utils/time';
+import { queryClient } from './queryClient';
+
+export const QUERY_CACHE_KEY = 'query-cache';
+
+/** Increment when the shape of cached data changes within an app version. */
+const QUERY_CACHE_VERSION = 1;
+const MAX_INACTIVE_AGE_MS = 7 * DAY_MS;
+
+let stopPersistence: (() => void) | undefined;
+
+// The default drops a query whose last refetch failed, which would empty the
+// stored cache as soon as the device goes offline.
+function shouldDehydrateQuery(query: Query): boolean {
+  const { data, dataUpdatedAt } = query.state;
+  return (
+    data !== undefined &&
+    (query.isActive() || Date.now() - dataUpdatedAt < MAX_INACTIVE_AGE_MS)
+  );
+}
+
+/** Stores each query's data without its error, which JSON cannot restore. */
+function serializeClient(client: PersistedClient): string {
+  const queries = client.clientState.queries.map(query => ({
+    ...query,
+    state: {
+      ...query.state,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
+  }));
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/**
+ * Restores the cache stored for `vendorId` and persists later changes. A cache
+ * that is corrupt, or from another vendor or app version, is discarded.
+ */
+export async function openQueryCache(vendorId: string): Promise<void> {
+  const { storage, config } = getServices();
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: QUERY_CACHE_KEY,
+    serialize: serializeClient,
+  });
+
+  queryClient.clear();
+  const [unsubscribe, restoration] = persistQueryClient({
+    queryClient,
+    persister,
+    buster: `${QUERY_CACHE_VERSION}:${config.appVersion}:${vendorId}`,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery },
+  });
+  stopPersistence = () => {
+    unsubscribe();
+    persister.removeClient();
+  };
+  await restoration.catch(() => queryClient.clear());
+}
+
+/** Deletes the cache from memory and from storage. */
+export function deleteQueryCache(): void {
+  stopPersistence?.();
+  stopPersistence = undefined;
+  queryClient.clear();
+}
