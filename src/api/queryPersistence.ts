@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 import { getServices } from '@services/registry';
 import { DAY_MS } from '@utils/time';
 import { queryClient } from './queryClient';
@@ -12,7 +12,7 @@ export const QUERY_CACHE_KEY = 'query-cache';
 const QUERY_CACHE_VERSION = 1;
 const MAX_INACTIVE_AGE_MS = 7 * DAY_MS;
 
-let stopPersistence: (() => void) | undefined;
+let persistence: { persister: Persister; unsubscribe(): void } | undefined;
 
 // The default drops a query whose last refetch failed, which would empty the
 // stored cache as soon as the device goes offline.
@@ -50,7 +50,7 @@ export async function openQueryCache(vendorId: string): Promise<void> {
     serialize: serializeClient,
   });
 
-  queryClient.clear();
+  closeQueryCache();
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister,
@@ -58,16 +58,18 @@ export async function openQueryCache(vendorId: string): Promise<void> {
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery },
   });
-  stopPersistence = () => {
-    unsubscribe();
-    persister.removeClient();
-  };
+  persistence = { persister, unsubscribe };
   await restoration.catch(() => queryClient.clear());
 }
 
-/** Deletes the cache from memory and from storage. */
-export function deleteQueryCache(): void {
-  stopPersistence?.();
-  stopPersistence = undefined;
+/** Empties the cache in memory and leaves the stored copy. */
+export function closeQueryCache(): void {
+  persistence?.unsubscribe();
+  persistence = undefined;
   queryClient.clear();
+}
+
+export function deleteQueryCache(): void {
+  persistence?.persister.removeClient();
+  closeQueryCache();
 }

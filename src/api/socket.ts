@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { io } from 'socket.io-client';
 import type { Socket } from 'socket.io-client';
 import { getServices } from '@services/registry';
@@ -48,7 +48,8 @@ export function startSocket(): Unsubscribe {
         MAX_RECONNECT_DELAY_MS,
       );
       clearTimeout(reconnectTimer);
-      reconnectTimer = setTimeout(() => socket.connect(), delayMs);
+      reconnectTimer = setTimeout(() => {
+ if (!socket.active) { socket.connect(); } }, delayMs);
     }
   }
 
@@ -126,9 +127,12 @@ export function useSocketEvent<Name extends VendorEventName>(
   name: Name,
   handler: (payload: VendorEvents[Name]) => void,
 ): void {
-  const handleEvent = useEffectEvent(handler);
+  const handlerRef = useRef(handler);
+  useEffect(() => {
+    handlerRef.current = handler;
+  });
   useEffect(
-    () => subscribeToSocketEvent(name, payload => handleEvent(payload)),
+    () => subscribeToSocketEvent(name, payload => handlerRef.current(payload)),
     [name],
   );
 }

@@ -1,0 +1,67 @@
+import { afterEach } from '@jest/globals';
+import { focusManager } from '@tanstack/react-query';
+import { cleanup } from '@testing-library/react-native';
+import { httpClient } from '@api/client';
+import { useConnectionStore } from '@api/connectionStatus';
+import type { Clock } from '@api/endpoints/clock';
+import type { Vendor } from '@api/endpoints/vendor';
+import { startApi, stopApi } from '@api/lifecycle';
+import { queryClient } from '@api/queryClient';
+import { closeQueryCache } from '@api/queryPersistence';
+import { clockQueryOptions } from '@api/serverClock';
+import { useSessionStore } from '@api/session';
+import { completeSignIn } from '@features/auth/hooks/useSignIn';
+import { createClock, createVendor } from './factories';
+import { fakeApi, handleRequest } from './fakeApi';
+import { createFakeServices } from './fakeServices';
+import type { FakeServices } from './fakeServices';
+import { fakeSocket } from './fakeSocket';
+
+export interface TestApiOptions {
+  services?: FakeServices;
+  /** Null starts without signing in. */
+  vendor?: Vendor | null;
+  clock?: Clock;
+}
+
+httpClient.defaults.adapter = handleRequest;
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  queries: {
+    ...queryClient.getDefaultOptions().queries,
+    retry: false,
+    gcTime: Infinity,
+  },
+});
+
+/** Starts the real client, session and cache on fakes, without rendering. */
+export async function startTestApi({
+  services = createFakeServices(),
+  vendor = createVendor(),
+  clock = createClock(),
+}: TestApiOptions = {}): Promise<FakeServices> {
+  fakeApi.respond('get', '/clock', clock);
+  await startApi(services);
+  if (vendor) {
+    fakeApi.respond('get', '/me', vendor);
+    await completeSignIn({ token: 'test-token', vendor });
+    await queryClient.query(clockQueryOptions);
+  }
+  return services;
+}
+
+/** Discards in-memory state as a process exit does. Services keep their data. */
+export function stopTestApi(): void {
+  cleanup();
+  stopApi();
+  closeQueryCache();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  focusManager.setFocused(undefined);
+}
+
+afterEach(() => {
+  stopTestApi();
+  fakeApi.reset();
+  fakeSocket.reset();
+});
