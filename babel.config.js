@@ -11,6 +11,7 @@ module.exports = {
           '@components': './src/components',
           '@features': './src/features',
           '@services': './src/services',
+          '@testing': './src/testing',
           '@utils': './src/utils',
         },
       },

@@ -70,7 +70,11 @@ async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
 
   // A response for the previous vendor must not reach the next vendor's cache.
   const currentSession = getSession();
-  if (session && currentSession && session.vendorId !== currentSession.vendorId) {
+  if (
+    session &&
+    currentSession &&
+    session.vendorId !== currentSession.vendorId
+  ) {
     throw createConnectionError();
   }
   return response;

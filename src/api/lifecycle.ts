@@ -81,7 +81,11 @@ export async function startApi(services: Services): Promise<void> {
     return;
   }
   registerServices(services);
-  const subscriptions = [watchNetwork(services), watchAppState(), watchSession()];
+  const subscriptions = [
+    watchNetwork(services),
+    watchAppState(),
+    watchSession(),
+  ];
   stopCurrentApi = () => subscriptions.forEach(unsubscribe => unsubscribe());
   await restoreSession();
 }

@@ -1,4 +1,8 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+} from '@tanstack/react-query';
 import { DAY_MS, SECOND_MS } from '@utils/time';
 import { isServerUnavailable } from './errors';
 

@@ -1,7 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  Persister,
+} from '@tanstack/react-query-persist-client';
 import { getServices } from '@services/registry';
 import { DAY_MS } from '@utils/time';
 import { queryClient } from './queryClient';

@@ -49,7 +49,10 @@ export function startSocket(): Unsubscribe {
       );
       clearTimeout(reconnectTimer);
       reconnectTimer = setTimeout(() => {
- if (!socket.active) { socket.connect(); } }, delayMs);
+        if (!socket.active) {
+          socket.connect();
+        }
+      }, delayMs);
     }
   }
 

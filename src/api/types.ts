@@ -30,7 +30,9 @@ export type RequestParameters<
   Method extends HttpMethod,
   Path extends keyof paths,
   Location extends 'path' | 'query',
-> = paths[Path][Method] extends { parameters: { [Key in Location]?: infer Value } }
+> = paths[Path][Method] extends {
+  parameters: { [Key in Location]?: infer Value };
+}
   ? Value
   : never;
 

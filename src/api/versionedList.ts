@@ -57,7 +57,9 @@ export function createVersionedListOptions<Item extends Versioned>(
       const cachedById = new Map(cachedItems.map(item => [item.id, item]));
       const fetchedIds = new Set(fetchedItems.map(item => item.id));
       const mergedItems = [
-        ...fetchedItems.map(item => selectLatest(cachedById.get(item.id), item)),
+        ...fetchedItems.map(item =>
+          selectLatest(cachedById.get(item.id), item),
+        ),
         ...cachedItems.filter(
           item => !fetchedIds.has(item.id) && !itemsBeforeFetch.has(item),
         ),

@@ -48,7 +48,8 @@ export async function handleRequest(
     method: config.method ?? 'get',
     url: config.url ?? '',
     query: config.params,
-    body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    body:
+      typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     headers: config.headers.toJSON(),
   };
   requests.push(request);
@@ -56,7 +57,11 @@ export async function handleRequest(
   const route = routes.find(({ method, pathTemplate }) =>
     matchesRoute(request, method, pathTemplate),
   );
-  const { status, data, headers = {} } = (await route?.resolve(request)) ?? {
+  const {
+    status,
+    data,
+    headers = {},
+  } = (await route?.resolve(request)) ?? {
     status: 404,
     data: { message: `No fake route for ${request.method} ${request.url}` },
   };
@@ -106,7 +111,9 @@ export const fakeApi = {
     method: Method,
     pathTemplate: ApiPath<Method>,
   ): RecordedRequest[] {
-    return requests.filter(request => matchesRoute(request, method, pathTemplate));
+    return requests.filter(request =>
+      matchesRoute(request, method, pathTemplate),
+    );
   },
 
   reset(): void {

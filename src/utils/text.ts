@@ -6,13 +6,3 @@ export function formatCount(
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
-
-/** The first letter or digit of the first two words of `name` that have one. */
-export function getInitials(name: string): string {
-  return name
-    .split(/\s+/)
-    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
-}

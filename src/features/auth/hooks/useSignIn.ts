@@ -14,6 +14,10 @@ export async function completeSignIn({
   setCachedVendor(vendor);
 }
 
-export function useSignIn(): UseMutationResult<AuthResponse, Error, Credentials> {
+export function useSignIn(): UseMutationResult<
+  AuthResponse,
+  Error,
+  Credentials
+> {
   return useMutation({ mutationFn: logIn, onSuccess: completeSignIn });
 }

@@ -15,7 +15,10 @@ export const VendorContext = createContext<Vendor | null>(null);
 /** Caches a vendor from a response or event, superseding a pending refetch. */
 export function setCachedVendor(vendor: Vendor): void {
   if (vendor.id === getSession()?.vendorId) {
-    queryClient.cancelQueries({ queryKey: vendorQueryOptions.queryKey, exact: true });
+    queryClient.cancelQueries({
+      queryKey: vendorQueryOptions.queryKey,
+      exact: true,
+    });
     queryClient.setQueryData(vendorQueryOptions.queryKey, vendor);
   }
 }

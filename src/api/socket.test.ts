@@ -1,0 +1,118 @@
+import { createVendor } from '@testing/factories';
+import { fakeApi } from '@testing/fakeApi';
+import { fakeSocket } from '@testing/fakeSocket';
+import { startTestApi } from '@testing/testApi';
+import { getConnectionStatus } from './connectionStatus';
+import { fetchVendor } from './endpoints/vendor';
+import { queryClient } from './queryClient';
+import { endSession, getSession, replaceToken } from './session';
+import { emitSocketEvent, subscribeToSocketEvent } from './socket';
+
+let services;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  services = await startTestApi();
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('connection status', () => {
+  it('is connected during the first handshake', () => {
+    expect(getConnectionStatus()).toBe('connected');
+  });
+
+  it('is reconnecting after a failed handshake', () => {
+    fakeSocket.failHandshake();
+
+    expect(getConnectionStatus()).toBe('reconnecting');
+  });
+
+  it('is connected once a later handshake succeeds', () => {
+    fakeSocket.failHandshake();
+
+    fakeSocket.acceptHandshake();
+
+    expect(getConnectionStatus()).toBe('connected');
+  });
+
+  it('is offline without a network', () => {
+    services.network.setOnline(false);
+
+    expect(getConnectionStatus()).toBe('offline');
+  });
+
+  it('recovers from a 5xx without a further request from a screen', async () => {
+    fakeApi.reject('get', '/me', 503);
+    await fetchVendor().catch(() => {});
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getConnectionStatus()).toBe('connected');
+  });
+});
+
+it('invalidates cached data on connect', () => {
+  queryClient.setQueryData(['orders'], []);
+
+  fakeSocket.acceptHandshake();
+
+  expect(queryClient.getQueryState(['orders']).isInvalidated).toBe(true);
+});
+
+it('signs out when the handshake is refused as unauthenticated', () => {
+  fakeSocket.refuseHandshake('unauthenticated');
+
+  expect(getSession()).toBeNull();
+});
+
+it('retries a handshake that is refused for another reason', () => {
+  fakeSocket.refuseHandshake('unavailable');
+
+  jest.advanceTimersByTime(500);
+
+  expect(fakeSocket.handshakeTokens).toHaveLength(2);
+});
+
+it('reconnects with the renewed token after a server disconnect', async () => {
+  await replaceToken('renewed-token', 'vendor-1');
+
+  fakeSocket.disconnectFromServer();
+  jest.advanceTimersByTime(500);
+
+  expect(fakeSocket.handshakeTokens).toEqual(['test-token', 'renewed-token']);
+});
+
+it('reconnects at once when the network returns', () => {
+  services.network.setOnline(false);
+
+  services.network.setOnline(true);
+
+  expect(fakeSocket.handshakeTokens).toHaveLength(2);
+});
+
+it('cancels a pending reconnection on sign-out', async () => {
+  fakeSocket.disconnectFromServer();
+
+  await endSession();
+  jest.advanceTimersByTime(10_000);
+
+  expect(fakeSocket.active).toBe(false);
+});
+
+it('delivers events until the handler unsubscribes', () => {
+  const handler = jest.fn();
+  const unsubscribe = subscribeToSocketEvent('vendor:update', handler);
+
+  fakeSocket.emitFromServer('vendor:update', createVendor());
+  unsubscribe();
+  fakeSocket.emitFromServer('vendor:update', createVendor());
+
+  expect(handler.mock.calls).toEqual([[createVendor()]]);
+});
+
+it('rejects an emit while disconnected instead of buffering it', async () => {
+  await expect(emitSocketEvent('chat:send', {})).rejects.toMatchObject({
+    code: 'no_connection',
+  });
+});

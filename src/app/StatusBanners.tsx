@@ -1,0 +1,16 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+import { OfflineBanner } from './OfflineBanner';
+
+interface StatusBannersProps {
+  /** Applied to each visible banner, for a parent without gutters or a gap. */
+  bannerStyle?: StyleProp<ViewStyle>;
+}
+
+/** Every tab renders this under its header. It occupies no space when empty. */
+export function StatusBanners({ bannerStyle }: StatusBannersProps) {
+  return (
+    <>
+      <OfflineBanner style={bannerStyle} />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export { DiscardChangesSheet } from './DiscardChangesSheet';
+export { type Form, useForm } from './useForm';
+export { useLeaveGuard } from './useLeaveGuard';
+export { emailSchema, priceSchema } from './validation';
