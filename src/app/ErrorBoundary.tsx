@@ -11,7 +11,10 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<
+  ErrorBoundaryProps,
+  ErrorBoundaryState
+> {
   state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -28,7 +31,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <RecoveryScreen onRetry={this.retryRender} onReload={this.clearCacheAndRetry} />
+      <RecoveryScreen
+        onRetry={this.retryRender}
+        onReload={this.clearCacheAndRetry}
+      />
     ) : (
       this.props.children
     );

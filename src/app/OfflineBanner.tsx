@@ -17,5 +17,12 @@ export function OfflineBanner({ style }: OfflineBannerProps) {
   if (status === 'connected') {
     return null;
   }
-  return <Banner icon={WifiOff} title="Offline." message={MESSAGES[status]} style={style} />;
+  return (
+    <Banner
+      icon={WifiOff}
+      title="Offline."
+      message={MESSAGES[status]}
+      style={style}
+    />
+  );
 }

@@ -1,5 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { Button, EmptyState, ScrollScreen, useAnnouncement } from '@components/ui';
+import {
+  Button,
+  EmptyState,
+  ScrollScreen,
+  useAnnouncement,
+} from '@components/ui';
 
 const TITLE = 'Sorry, something broke';
 
@@ -16,7 +21,11 @@ export function RecoveryScreen({ onRetry, onReload }: RecoveryScreenProps) {
       footer={
         <>
           <Button label="Try again" icon={RotateCw} onPress={onRetry} />
-          <Button label="Reload everything" variant="secondary" onPress={onReload} />
+          <Button
+            label="Reload everything"
+            variant="secondary"
+            onPress={onReload}
+          />
         </>
       }
     >

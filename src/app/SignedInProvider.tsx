@@ -4,7 +4,11 @@ import { getErrorMessage } from '@api/errors';
 import { ClockContext, clockQueryOptions } from '@api/serverClock';
 import { useSocketEvent } from '@api/socket';
 import { Button, ErrorState, ScrollScreen } from '@components/ui';
-import { setCachedVendor, VendorContext, vendorQueryOptions } from '@features/auth/hooks/useVendor';
+import {
+  setCachedVendor,
+  VendorContext,
+  vendorQueryOptions,
+} from '@features/auth/hooks/useVendor';
 import { signOut } from '@features/auth/signOut';
 import { LoadingScreen } from './LoadingScreen';
 
@@ -21,7 +25,9 @@ export function SignedInProvider({ children }: SignedInProviderProps) {
   if (vendorQuery.data && clockQuery.data) {
     return (
       <VendorContext.Provider value={vendorQuery.data}>
-        <ClockContext.Provider value={clockQuery.data}>{children}</ClockContext.Provider>
+        <ClockContext.Provider value={clockQuery.data}>
+          {children}
+        </ClockContext.Provider>
       </VendorContext.Provider>
     );
   }

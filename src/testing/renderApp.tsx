@@ -5,7 +5,9 @@ import { startTestApi } from './testApi';
 import type { TestApiOptions } from './testApi';
 
 /** Renders the whole app, with its navigators and signed-in effects. */
-export async function renderApp(options?: TestApiOptions): Promise<FakeServices> {
+export async function renderApp(
+  options?: TestApiOptions,
+): Promise<FakeServices> {
   const services = await startTestApi(options);
   await renderAsync(<App services={services} />);
   return services;

@@ -56,10 +56,16 @@ export async function renderWithProviders(
     <AppProviders services={services}>
       <NavigationContainer
         ref={navigationRef}
-        initialState={{ routes: [{ name: 'Previous' }, { name: 'Subject', params }] }}
+        initialState={{
+          routes: [{ name: 'Previous' }, { name: 'Subject', params }],
+        }}
         onUnhandledAction={recordNavigation}
       >
-        {apiOptions.vendor === null ? navigator : <SignedInProvider>{navigator}</SignedInProvider>}
+        {apiOptions.vendor === null ? (
+          navigator
+        ) : (
+          <SignedInProvider>{navigator}</SignedInProvider>
+        )}
       </NavigationContainer>
     </AppProviders>,
   );

@@ -1,5 +1,5 @@
 import { afterEach } from '@jest/globals';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { cleanup } from '@testing-library/react-native';
 import { httpClient } from '@api/client';
 import { useConnectionStore } from '@api/connectionStatus';
@@ -10,6 +10,7 @@ import { queryClient } from '@api/queryClient';
 import { closeQueryCache } from '@api/queryPersistence';
 import { clockQueryOptions } from '@api/serverClock';
 import { useSessionStore } from '@api/session';
+import { hideToast } from '@components/ui/toast';
 import { completeSignIn } from '@features/auth/hooks/useSignIn';
 import { createClock, createVendor } from './factories';
 import { fakeApi, handleRequest } from './fakeApi';
@@ -25,6 +26,14 @@ export interface TestApiOptions {
 }
 
 httpClient.defaults.adapter = handleRequest;
+// A pending throttled write of the cache must not keep the Jest worker running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) =>
+    Object(setTimeout(callback, delayMs)).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
 queryClient.setDefaultOptions({
   ...queryClient.getDefaultOptions(),
   queries: {
@@ -53,6 +62,7 @@ export async function startTestApi({
 /** Discards in-memory state as a process exit does. Services keep their data. */
 export function stopTestApi(): void {
   cleanup();
+  hideToast();
   stopApi();
   closeQueryCache();
   useSessionStore.setState(useSessionStore.getInitialState());

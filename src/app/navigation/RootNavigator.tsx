@@ -1,4 +1,8 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSessionStore } from '@api/session';
@@ -28,7 +32,11 @@ export function RootNavigator() {
     return <LoadingScreen />;
   }
   return (
-    <NavigationContainer key={status} ref={navigationRef} theme={navigationTheme}>
+    <NavigationContainer
+      key={status}
+      ref={navigationRef}
+      theme={navigationTheme}
+    >
       {status === 'signedIn' ? (
         <SignedInProvider>
           <PrivateNavigator />

@@ -8,11 +8,16 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
       <Tab.Screen
         name="More"
         component={MoreScreen}
-        options={{ tabBarIcon: ({ color, size }) => <Store color={color} size={size} /> }}
+        options={{
+          tabBarIcon: ({ color, size }) => <Store color={color} size={size} />,
+        }}
       />
     </Tab.Navigator>
   );

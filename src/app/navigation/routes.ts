@@ -14,9 +14,11 @@ export type PrivateRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
 
-export type PublicScreenProps<Name extends keyof PublicRoutes> = NativeStackScreenProps<PublicRoutes, Name>;
+export type PublicScreenProps<Name extends keyof PublicRoutes> =
+  NativeStackScreenProps<PublicRoutes, Name>;
 
-export type PrivateScreenProps<Name extends keyof PrivateRoutes> = NativeStackScreenProps<PrivateRoutes, Name>;
+export type PrivateScreenProps<Name extends keyof PrivateRoutes> =
+  NativeStackScreenProps<PrivateRoutes, Name>;
 
 declare global {
   namespace ReactNavigation {

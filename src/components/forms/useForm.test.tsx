@@ -7,10 +7,19 @@ import { useForm } from './useForm';
 import { priceSchema } from './validation';
 
 const schema = Joi.object({ price: priceSchema });
-const priceRefusal = new ApiError(422, { code: 'invalid_input', message: 'Check the form.', fields: { pricePence: ['That price is too high.'] } });
+const priceRefusal = new ApiError(422, {
+  code: 'invalid_input',
+  message: 'Check the form.',
+  fields: { pricePence: ['That price is too high.'] },
+});
 
 function PriceForm({ onSubmit }) {
-  const form = useForm({ initialValues: { price: '' }, schema, onSubmit, serverFieldNames: { pricePence: 'price' } });
+  const form = useForm({
+    initialValues: { price: '' },
+    schema,
+    onSubmit,
+    serverFieldNames: { pricePence: 'price' },
+  });
   return (
     <>
       <TextField label="Price" {...form.getInputProps('price')} />
@@ -20,7 +29,8 @@ function PriceForm({ onSubmit }) {
 }
 
 const getInput = () => screen.getByLabelText('Price');
-const pressSave = () => fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
+const pressSave = () =>
+  fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
 
 async function submitPrice(text, onSubmit = jest.fn()) {
   await renderWithProviders(<PriceForm onSubmit={onSubmit} />);
@@ -35,7 +45,10 @@ it('submits the converted values', async () => {
   expect(onSubmit.mock.calls[0][0]).toEqual({ price: 950 });
 });
 
-it.each([[' ', 'Enter a price.'], ['1,234', 'Enter a price in pounds and pence, like 4.50.']])('shows an error instead of submitting %j', async (text, expected) => {
+it.each([
+  [' ', 'Enter a price.'],
+  ['1,234', 'Enter a price in pounds and pence, like 4.50.'],
+])('shows an error instead of submitting %j', async (text, expected) => {
   const onSubmit = await submitPrice(text);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
@@ -43,7 +56,10 @@ it.each([[' ', 'Enter a price.'], ['1,234', 'Enter a price in pounds and pence, 
 });
 
 it('ignores a second press during a submission', async () => {
-  const onSubmit = await submitPrice('9', jest.fn(() => new Promise(() => {})));
+  const onSubmit = await submitPrice(
+    '9',
+    jest.fn(() => new Promise(() => {})),
+  );
 
   await pressSave();
 

@@ -17,7 +17,7 @@ interface FormOptions<Values, Output> {
   schema: Joi.ObjectSchema<Output>;
   /** Receives the values as converted by `schema`. A rejection is displayed. */
   onSubmit(output: Output, helpers: FormikHelpers<Values>): Promise<unknown>;
-  /** Maps a server field to its form field, where their names differ. */
+  /** Maps a server field name or error code to the form field that shows it. */
   serverFieldNames?: Record<string, FieldName<Values>>;
 }
 
@@ -54,7 +54,10 @@ export function useForm<Values extends FormikValues, Output = Values>({
   const isSubmittingRef = useRef(false);
 
   function showSubmitError(error: unknown, submittedValues: Values): void {
-    const fields = error instanceof ApiError ? error.fields : {};
+    const fields =
+      error instanceof ApiError
+        ? { [error.code]: [error.message], ...error.fields }
+        : {};
     const entries = Object.entries(fields)
       .map(([name, messages]) => [serverFieldNames[name] ?? name, messages[0]])
       .filter(([name]) => name in submittedValues);

@@ -23,7 +23,8 @@ function GuardedScreen({ hasChanges }) {
   );
 }
 
-const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
+const pressButton = name =>
+  fireEventAsync.press(screen.getByRole('button', { name }));
 
 it('leaves an unedited form without asking', async () => {
   await renderWithProviders(<GuardedScreen hasChanges={false} />);

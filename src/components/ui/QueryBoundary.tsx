@@ -2,6 +2,8 @@ import type { FetchStatus } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
+import { useConnectionStore } from '@api/connectionStatus';
+
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './SkeletonList';
@@ -25,10 +27,12 @@ export function QueryBoundary<Data>({
   errorTitle,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
+  const isNetworkOnline = useConnectionStore(state => state.isNetworkOnline);
+
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.fetchStatus === 'paused') {
+  if (query.isError && !isNetworkOnline) {
     return (
       <EmptyState
         icon={WifiOff}

@@ -29,6 +29,11 @@ export function showErrorToast(title: string, message?: string): void {
   showToast('error', title, message);
 }
 
+export function hideToast(): void {
+  lastToast = undefined;
+  Toast.hide();
+}
+
 /** Shows the last toast in the current `ToastHost` for the rest of its visibility time. */
 export function resumeToast(): void {
   if (lastToast && lastToast.expiresAt > Date.now()) {

@@ -13,7 +13,12 @@ export function WelcomeArt() {
   const [scale, setScale] = useState(0);
 
   function updateScale({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setScale(Math.min(layout.width / CANVAS_WIDTH, layout.height / (OUTER_CIRCLE_SIZE - 40)));
+    setScale(
+      Math.min(
+        layout.width / CANVAS_WIDTH,
+        layout.height / (OUTER_CIRCLE_SIZE - 40),
+      ),
+    );
   }
 
   return (
@@ -54,8 +59,18 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   },
   outerCircle: { width: OUTER_CIRCLE_SIZE, height: OUTER_CIRCLE_SIZE },
   innerCircle: { width: 280, height: 280 },
-  topLeft: { position: 'absolute', top: 4, left: 8, transform: [{ rotate: '-10deg' }] },
-  topRight: { position: 'absolute', top: 0, right: 0, transform: [{ rotate: '10deg' }] },
+  topLeft: {
+    position: 'absolute',
+    top: 4,
+    left: 8,
+    transform: [{ rotate: '-10deg' }],
+  },
+  topRight: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    transform: [{ rotate: '10deg' }],
+  },
   bottomLeft: { position: 'absolute', bottom: 40, left: 2 },
   bottomRight: { position: 'absolute', bottom: 44, right: 0 },
 }));

@@ -11,7 +11,9 @@ import { useSignIn } from '../hooks/useSignIn';
 
 const signInSchema = Joi.object<{ email: string; password: string }>({
   email: emailSchema,
-  password: Joi.string().required().messages({ 'string.empty': 'Enter your password.' }),
+  password: Joi.string()
+    .required()
+    .messages({ 'string.empty': 'Enter your password.' }),
 });
 
 export function SignInScreen() {
@@ -20,13 +22,20 @@ export function SignInScreen() {
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInSchema,
+    serverFieldNames: { invalid_credentials: 'password' },
     onSubmit: credentials => signIn.mutateAsync(credentials),
   });
 
   return (
     <ScrollScreen
       header={<AppBar />}
-      footer={<Button label="Sign in" loading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button
+          label="Sign in"
+          loading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
       contentStyle={styles.content}
     >
       <View style={styles.introduction}>

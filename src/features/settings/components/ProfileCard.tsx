@@ -7,7 +7,10 @@ import type { Vendor } from '@api/endpoints/vendor';
 import { spacing } from '@app/theme';
 import { Avatar, Badge, Card, Row, Text } from '@components/ui';
 
-const VERIFICATION_BADGES: Record<Vendor['verificationStatus'], ComponentProps<typeof Badge>> = {
+const VERIFICATION_BADGES: Record<
+  Vendor['verificationStatus'],
+  ComponentProps<typeof Badge>
+> = {
   unsubmitted: { label: 'Not verified yet', tone: 'neutral' },
   pending: { label: 'In review', tone: 'warning', icon: Clock },
   approved: { label: 'Verified', tone: 'brand', icon: CircleCheck },
@@ -29,7 +32,9 @@ export function ProfileCard({ vendor }: ProfileCardProps) {
           <Text variant="h3">{name}</Text>
           <Row wrap gap="sm">
             <Badge {...VERIFICATION_BADGES[vendor.verificationStatus]} />
-            {vendor.hygieneRating !== null && <Badge label={`Hygiene ${vendor.hygieneRating}`} />}
+            {vendor.hygieneRating !== null && (
+              <Badge label={`Hygiene ${vendor.hygieneRating}`} />
+            )}
           </Row>
         </View>
       </Row>

@@ -12,7 +12,10 @@ export function MoreScreen() {
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
-    <ScrollScreen header={<TabHeader title="More" />} onRefresh={() => queryClient.invalidateQueries()}>
+    <ScrollScreen
+      header={<TabHeader title="More" />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
       <ProfileCard vendor={vendor} />
       <StatusBanners />
       <ListCard>
@@ -25,7 +28,10 @@ export function MoreScreen() {
           onPress={() => setIsSignOutVisible(true)}
         />
       </ListCard>
-      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+      <SignOutSheet
+        isVisible={isSignOutVisible}
+        onClose={() => setIsSignOutVisible(false)}
+      />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+
+async function submitCredentials(page: Page, email: string, password: string) {
+  await page.getByLabel('Business email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+test('welcome and sign in', async ({ phone, vendor, capture }) => {
+  const page = await phone.open();
+  await expect(page.getByText('for kitchens in Leeds and Hull')).toBeVisible();
+  await capture('welcome');
+
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await capture('sign-in');
+
+  await submitCredentials(page, 'chef@example', '');
+  await expect(page.getByText('Enter your password.')).toBeVisible();
+  await capture('sign-in-invalid');
+
+  await submitCredentials(page, vendor.email, 'incorrect');
+  await expect(page.getByText("don't match")).toBeVisible();
+  await capture('sign-in-refused');
+});
+
+test('expired session', async ({ signedInPage: page, vendor, capture }) => {
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await vendor.api.post('/auth/logout');
+  await expect(page.getByText("You've been signed out")).toBeVisible();
+  await capture('welcome-signed-out');
+});
+
+test('start-up without a cache', async ({ phone, vendor, capture }) => {
+  await phone.failRequests('GET', '/me');
+  const releaseRequests = await phone.holdRequests('GET', '/me');
+  const page = await phone.open(vendor);
+  await capture('start-up-loading');
+
+  await releaseRequests();
+  await expect(page.getByText("We couldn't open your kitchen")).toBeVisible();
+  await capture('start-up-error');
+});
+
+test('more', async ({ signedInPage: page, phone, capture }) => {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await capture('more');
+
+  await phone.goOffline();
+  await capture('more-offline');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await capture('more-sign-out');
+});

@@ -1,0 +1,63 @@
+import { expect, test } from './support/fixtures';
+
+test('signs in with an email as pasted', async ({ phone, vendor }) => {
+  const page = await phone.open();
+  await page.getByRole('button', { name: 'Sign in' }).click();
+
+  await page
+    .getByLabel('Business email')
+    .fill(` ${vendor.email.toUpperCase()} `);
+  await page.getByLabel('Password', { exact: true }).fill(vendor.password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+});
+
+test('opens signed in after a restart with no network', async ({
+  signedInPage: page,
+  phone,
+  vendor,
+}) => {
+  await page.waitForFunction(
+    email =>
+      Object.values(localStorage).some(
+        value => value.includes(email) && value.includes('offsetMs'),
+      ),
+    vendor.email,
+  );
+  await phone.goOffline();
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'More' }).click();
+
+  await expect(page.getByText(vendor.email)).toBeVisible();
+  await expect(page.getByText('Offline.').last()).toBeVisible();
+});
+
+test('removes the Offline bar when the network returns', async ({
+  signedInPage: page,
+  phone,
+}) => {
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await phone.goOffline();
+  await expect(page.getByText('Offline.')).toBeVisible();
+
+  await phone.goOnline();
+
+  await expect(page.getByText('Offline.')).toBeHidden();
+});
+
+test('signing out revokes the token', async ({
+  signedInPage: page,
+  vendor,
+}) => {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect
+    .poll(async () => (await vendor.api.request('GET', '/me')).status)
+    .toBe(401);
+});
