@@ -50,7 +50,17 @@ class Vendor(Model):
     reviewed_at: Mapped[datetime | None]
     payout_account_id: Mapped[str | None] = mapped_column(unique=True)
     payout_status: Mapped[PayoutStatus] = mapped_column(default=PayoutStatus.NONE)
+    notify_new_orders: Mapped[bool] = mapped_column(default=True)
+    notify_arrivals: Mapped[bool] = mapped_column(default=True)
+    notify_messages: Mapped[bool] = mapped_column(default=True)
+    notify_sound: Mapped[bool] = mapped_column(default=True)
+    notify_unseen_by_email: Mapped[bool] = mapped_column(default=True)
+    notify_statements_by_email: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
     @property
     def listing_blocker(self) -> ListingBlocker | None:

@@ -1,14 +1,24 @@
 from marshmallow import fields
 
 from nowtleft.api.pagination import PageSchema
-from nowtleft.api.schemas import ResponseSchema
+from nowtleft.api.schemas import RequestSchema, ResponseSchema
 from nowtleft.vendors.cities import CityName
 from nowtleft.vendors.models import ListingBlocker, PayoutStatus, VerificationStatus
 
 
-class VendorSchema(ResponseSchema):
+class NotificationSwitchesSchema(RequestSchema):
+    notify_new_orders = fields.Boolean()
+    notify_arrivals = fields.Boolean()
+    notify_messages = fields.Boolean()
+    notify_sound = fields.Boolean()
+    notify_unseen_by_email = fields.Boolean()
+    notify_statements_by_email = fields.Boolean()
+
+
+class VendorSchema(ResponseSchema, NotificationSwitchesSchema):
     id = fields.UUID()
     email = fields.String()
+    has_password = fields.Boolean()
     business_name = fields.String(allow_none=True)
     phone = fields.String(allow_none=True)
     address = fields.String(allow_none=True)
@@ -27,6 +37,10 @@ class VendorSchema(ResponseSchema):
     payout_status = fields.Enum(PayoutStatus, by_value=True)
     listing_blocker = fields.Enum(ListingBlocker, by_value=True, allow_none=True)
     created_at = fields.AwareDateTime()
+
+
+class VendorUpdateSchema(NotificationSwitchesSchema):
+    pass
 
 
 class CitySchema(ResponseSchema):

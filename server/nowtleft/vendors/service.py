@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -6,6 +7,22 @@ from nowtleft.database import db
 from nowtleft.realtime.events import publish_to_vendor
 from nowtleft.vendors.models import Vendor
 from nowtleft.vendors.schemas import VendorSchema
+from nowtleft.vendors.signals import vendor_changed
+
+MARKETPLACE_ATTRIBUTES = {
+    "business_name",
+    "phone",
+    "address",
+    "postcode",
+    "city",
+    "cuisine",
+    "lat",
+    "lng",
+    "hygiene_rating",
+    "verification_status",
+    "payout_status",
+}
+"""The attributes that customers see, or that decide whether they see the vendor."""
 
 vendor_schema = VendorSchema()
 
@@ -23,3 +40,13 @@ def lock_vendor(vendor_id: UUID) -> Vendor:
 
 def publish_vendor_update(vendor: Vendor) -> None:
     publish_to_vendor(vendor.id, "vendor:update", vendor_schema.dump(vendor))
+
+
+def update_vendor(vendor: Vendor, **values: Any) -> None:
+    """Set attributes of a locked vendor, and notify its phones and the higher packages."""
+    changed_names = {name for name, value in values.items() if getattr(vendor, name) != value}
+    for name in changed_names:
+        setattr(vendor, name, values[name])
+    if changed_names & MARKETPLACE_ATTRIBUTES:
+        vendor_changed.send(vendor)
+    publish_vendor_update(vendor)
