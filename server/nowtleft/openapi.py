@@ -5,6 +5,7 @@ from flask import Flask
 from marshmallow import Schema, fields
 
 from nowtleft.api.schemas import ErrorSchema, ResponseSchema
+from nowtleft.listings.schemas import ListingSchema
 from nowtleft.vendors.schemas import VendorSchema
 
 API_VERSION = "1.0.0"
@@ -14,6 +15,7 @@ class VendorEventsSchema(ResponseSchema):
     """The payload of each event that the server sends on the default namespace."""
 
     vendor_update = fields.Nested(VendorSchema, data_key="vendor:update")
+    listing_update = fields.Nested(ListingSchema, data_key="listing:update")
 
 
 SOCKET_SCHEMAS: list[type[Schema]] = [

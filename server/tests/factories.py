@@ -43,9 +43,11 @@ def create_dish(vendor, **overrides):
 
 
 def create_listing(vendor, dish=None, **overrides):
+    dish = dish or create_dish(vendor)
     defaults = {
         "vendor": vendor,
-        "dish": dish or create_dish(vendor),
+        "dish": dish,
+        "menu_price_pence": dish.menu_price_pence,
         "price_pence": 450,
         "quantity": 5,
         "window_start": get_now(),

@@ -76,6 +76,7 @@ class Dish(Model):
     default_description: Mapped[str] = mapped_column(default="")
     custom_co2_per_portion_kg: Mapped[Decimal | None] = mapped_column(Numeric(5, 2))
     archived: Mapped[bool] = mapped_column(default=False)
+    version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
 
     @property

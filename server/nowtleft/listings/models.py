@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, literal, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from nowtleft.database import Model
@@ -33,6 +33,10 @@ class Listing(Model):
 
     vendor_id: Mapped[UUID] = mapped_column(ForeignKey("vendors.id"))
     dish_id: Mapped[UUID] = mapped_column(ForeignKey("dishes.id"), index=True)
+    dish_version: Mapped[int] = mapped_column(default=1)
+    """The latest version of the dish that was published with this listing."""
+    menu_price_pence: Mapped[int]
+    """The dish's menu price at posting. It sets the price bounds and the struck-through price."""
     price_pence: Mapped[int]
     quantity: Mapped[int]
     sold_count: Mapped[int] = mapped_column(default=0)
@@ -56,3 +60,7 @@ class Listing(Model):
     def has_ended(self, now: datetime) -> bool:
         """A listing ends at window_end even if the expiry job has not yet set its status."""
         return self.status == ListingStatus.ENDED or self.window_end <= now
+
+
+IS_UNENDED = Listing.status != literal(ListingStatus.ENDED.value, literal_execute=True)
+"""The literal is inlined so that prepared statements can use the partial index."""

@@ -1,0 +1,67 @@
+"""Locking a listing, recording a change to it, and ending it."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, select
+
+from nowtleft.database import db
+from nowtleft.errors import NotFoundError
+from nowtleft.listings.models import IS_UNENDED, Listing, ListingStatus
+from nowtleft.listings.schemas import ListingSchema
+from nowtleft.listings.signals import listing_changed
+from nowtleft.realtime.events import publish_to_vendor
+
+SELECT_FOR_UPDATE = (
+    select(Listing)
+    .with_for_update(of=Listing, key_share=True)
+    .execution_options(populate_existing=True)
+)
+SELECT_FOR_UPDATE_BY_ID = SELECT_FOR_UPDATE.where(Listing.id == bindparam("listing_id"))
+
+listing_schema = ListingSchema()
+
+
+def refresh_stale_dish(listing: Listing) -> None:
+    """After waiting for a row lock, PostgreSQL rereads the locked row but not the joined one."""
+    if listing.dish_version > listing.dish.version:
+        db.session.refresh(listing.dish)
+
+
+def lock_listing(listing_id: UUID, vendor_id: UUID | None = None) -> Listing:
+    """Reload the listing and its dish under a row lock. If given, vendor_id must own it."""
+    listing = db.session.scalar(SELECT_FOR_UPDATE_BY_ID, {"listing_id": listing_id})
+    if listing is None or vendor_id not in (None, listing.vendor_id):
+        raise NotFoundError("listing")
+    refresh_stale_dish(listing)
+    return listing
+
+
+def lock_unended_listings(*conditions: ColumnElement[bool]) -> Sequence[Listing]:
+    """Lock the matching live and sold-out listings, in id order so that callers cannot deadlock."""
+    listings = db.session.scalars(
+        SELECT_FOR_UPDATE.where(IS_UNENDED, *conditions).order_by(Listing.id)
+    ).all()
+    for listing in listings:
+        refresh_stale_dish(listing)
+    return listings
+
+
+def publish_listing(listing: Listing) -> None:
+    listing_changed.send(listing)
+    publish_to_vendor(listing.vendor_id, "listing:update", listing_schema.dump(listing))
+
+
+def record_listing_change(listing: Listing) -> None:
+    """Set the status and version of a locked listing that has changed, and publish it."""
+    if listing.status != ListingStatus.ENDED:
+        listing.status = ListingStatus.LIVE if listing.available_count else ListingStatus.SOLD_OUT
+    listing.version += 1
+    publish_listing(listing)
+
+
+def end_listing(listing: Listing) -> None:
+    """End a locked listing. It has no effect on one that has already ended."""
+    if listing.status != ListingStatus.ENDED:
+        listing.status = ListingStatus.ENDED
+        record_listing_change(listing)
