@@ -11,6 +11,7 @@ from nowtleft.auth.guards import init_jwt
 from nowtleft.config import Config
 from nowtleft.database import init_database
 from nowtleft.jobs import init_celery
+from nowtleft.live_sessions import routes as live_session_routes
 from nowtleft.mail import outbox  # noqa: F401
 from nowtleft.mail.smtp import init_mail
 from nowtleft.openapi import init_api
@@ -25,6 +26,7 @@ from nowtleft.vendors import routes as vendor_routes
 
 BLUEPRINTS = [
     auth_routes.blueprint,
+    live_session_routes.blueprint,
     photo_routes.blueprint,
     system_routes.blueprint,
     vendor_routes.blueprint,

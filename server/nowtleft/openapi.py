@@ -6,6 +6,7 @@ from marshmallow import Schema, fields
 
 from nowtleft.api.schemas import ErrorSchema, ResponseSchema
 from nowtleft.listings.schemas import ListingSchema
+from nowtleft.live_sessions.schemas import LiveSessionSchema
 from nowtleft.vendors.schemas import VendorSchema
 
 API_VERSION = "1.0.0"
@@ -16,6 +17,7 @@ class VendorEventsSchema(ResponseSchema):
 
     vendor_update = fields.Nested(VendorSchema, data_key="vendor:update")
     listing_update = fields.Nested(ListingSchema, data_key="listing:update")
+    live_update = fields.Nested(LiveSessionSchema, data_key="live:update")
 
 
 SOCKET_SCHEMAS: list[type[Schema]] = [
