@@ -8,12 +8,14 @@ from dev import routes
 from dev.clock import get_shifted_now
 from dev.config import DevelopmentConfig
 from dev.inbox import add_to_inbox
+from dev.simulator import routes as simulator_routes
 from dev.tasks import send_or_run_task
 from nowtleft.app import create_app
 from nowtleft.production import create_services
 
 BLUEPRINTS = [
     routes.blueprint,
+    simulator_routes.blueprint,
 ]
 
 

@@ -1,0 +1,27 @@
+"""The simulator's panels.
+
+A panel's markup is templates/simulator/panels/<name>.html. Its behaviour is the default export of
+static/panels/<name>.js, which is called with the panel's element.
+"""
+
+from enum import StrEnum
+from typing import NamedTuple
+
+
+class Section(StrEnum):
+    ORDERS = "Customers and riders"
+    BACK_OFFICE = "Back office"
+    SYSTEM = "System"
+
+
+class Panel(NamedTuple):
+    name: str
+    title: str
+    description: str
+    section: Section
+
+
+PANELS = [
+    Panel("clock", "Clock", "Move the business clock. It then runs on.", Section.SYSTEM),
+    Panel("jobs", "Jobs", "Run every periodic job now instead of waiting.", Section.SYSTEM),
+]

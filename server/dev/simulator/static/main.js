@@ -1,0 +1,5 @@
+for (const root of document.querySelectorAll('[data-panel]')) {
+  import(`./panels/${root.dataset.panel}.js`).then(module =>
+    module.default(root),
+  );
+}
