@@ -3,6 +3,7 @@ const MINIMUM_PRICE_PERCENT = 20;
 const MAXIMUM_PRICE_PERCENT = 70;
 
 const PENCE_PATTERN = /^(\d{1,7}) ?(?:p|pence)$/;
+const REDUNDANT_PENCE_SUFFIX_PATTERN = /^(£ ?\d+\.\d\d)p$/;
 const CURRENCY_PREFIX_PATTERN = /^(?:£|gbp) ?/;
 const CURRENCY_SUFFIX_PATTERN = / ?(?:£|gbp|pounds?|quid)$/;
 const GROUPED_POUNDS_PATTERN = /^\d{1,3}(?:,\d{3})+\.\d{1,2}$/;
@@ -45,7 +46,7 @@ export function parsePrice(text: string): number | null {
   }
 
   const amount = normalizedText
-    .replace(/^(£ ?\d+\.\d\d)p$/, '$1')
+    .replace(REDUNDANT_PENCE_SUFFIX_PATTERN, '$1')
     .replace(CURRENCY_PREFIX_PATTERN, '')
     .replace(CURRENCY_SUFFIX_PATTERN, '');
   const poundsMatch = POUNDS_PATTERN.exec(
