@@ -5,6 +5,7 @@ export function createVendor(overrides: Partial<Vendor> = {}): Vendor {
   return {
     id: 'vendor-1',
     email: 'chef@example.com',
+    hasPassword: true,
     businessName: 'Kirkgate Kitchen',
     phone: '+441134960000',
     address: '12 Kirkgate',
@@ -22,6 +23,12 @@ export function createVendor(overrides: Partial<Vendor> = {}): Vendor {
     payoutAccountId: 'account-1',
     payoutStatus: 'active',
     listingBlocker: null,
+    notifyNewOrders: true,
+    notifyArrivals: true,
+    notifyMessages: true,
+    notifySound: true,
+    notifyUnseenByEmail: true,
+    notifyStatementsByEmail: true,
     createdAt: '2026-12-01T09:00:00Z',
     ...overrides,
   };
