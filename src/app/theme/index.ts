@@ -7,7 +7,12 @@ export {
 } from './colors';
 export { motion, radii, sizes, spacing } from './layout';
 export { makeStyles } from './makeStyles';
-export { type Appearance, ThemeProvider, useTheme } from './ThemeProvider';
+export {
+  type Appearance,
+  ThemeProvider,
+  useIsCompactLayout,
+  useTheme,
+} from './ThemeProvider';
 export { darkTheme, lightTheme, type Theme } from './themes';
 export {
   fonts,

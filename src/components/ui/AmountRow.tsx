@@ -14,7 +14,7 @@ export function AmountRow({ label, amount, isTotal = false }: AmountRowProps) {
   const variant = isTotal ? 'h4' : 'body';
 
   return (
-    <Row accessible spaceBetween>
+    <Row accessible spaceBetween stackWhenCompact gap="xs">
       <Text
         variant={variant}
         weight={isTotal ? 'bold' : 'regular'}

@@ -43,7 +43,7 @@ export function AppBar({
       )}
       <View style={styles.titles}>
         {Boolean(title) && (
-          <Text variant="h2" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text variant="h2" numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -20,7 +20,7 @@ export function ArtComposition({
 
   return (
     <View style={[styles.circle, { backgroundColor: tones[tone].background }]}>
-      <FoodArt name={art} size={92} />
+      <FoodArt name={art} size={100} />
       {sideArt && (
         <>
           <FoodArt name={sideArt[0]} size={54} style={styles.bottomLeft} />

@@ -7,6 +7,9 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
+/** Several banners can be fixed above a list at once, and must leave room for it. */
+const MAX_BANNER_FONT_SCALE = 1.5;
+
 interface BannerProps {
   /** A bold lead-in on the same line as `message`, such as "Offline." */
   title?: string;
@@ -34,16 +37,26 @@ export function Banner({
       <Text
         role={tone === 'danger' ? 'alert' : 'status'}
         color={foreground}
+        maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
         style={styles.message}
       >
         {Boolean(title) && (
-          <Text weight="bold" color={foreground}>{`${title} `}</Text>
+          <Text
+            weight="bold"
+            color={foreground}
+            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          >{`${title} `}</Text>
         )}
         {message}
       </Text>
       {action && (
         <PressableScale onPress={action.onPress} style={styles.action}>
-          <Text weight="bold" align="right" color={foreground}>
+          <Text
+            weight="bold"
+            align="right"
+            color={foreground}
+            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </PressableScale>

@@ -116,8 +116,9 @@ export function Button({
 
 const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   button: {
+    maxWidth: '100%',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     paddingVertical: spacing.sm,
   },
   large: { minHeight: sizes.button, paddingHorizontal: spacing.xxl },
@@ -126,7 +127,7 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   outline: { borderWidth: 1, borderColor: colors.border },
   elevated: { boxShadow: shadows.button },
   disabled: { opacity: 0.45 },
-  gradient: { borderRadius: radii.pill },
+  gradient: { borderRadius: radii.sheet },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -134,5 +135,5 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
     gap: spacing.sm,
   },
   hidden: { opacity: 0 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -38,12 +38,7 @@ export function DigitBoxes({
             hasError && styles.invalid,
           ]}
         >
-          <Text
-            variant="h1"
-            tabular
-            maxFontSizeMultiplier={1.5}
-            style={length === 4 && styles.largeDigit}
-          >
+          <Text variant="h1" tabular style={length === 4 && styles.largeDigit}>
             {value[index]}
           </Text>
         </View>

@@ -13,7 +13,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title = "That didn't load",
-  message = 'Nothing has been lost. Give it another go in a moment.',
+  message = 'Nothing is lost. Give it another go.',
   onRetry,
   isRetrying,
 }: ErrorStateProps) {

@@ -6,11 +6,13 @@ import { type GradientName, gradients } from '@app/theme';
 
 interface GradientProps extends ViewProps {
   name: GradientName;
+  direction?: 'diagonal' | 'horizontal';
 }
 
-/** A view with a diagonal gradient background, clipped to its border radius. */
+/** A view with a gradient background, clipped to its border radius. */
 export function Gradient({
   name,
+  direction = 'diagonal',
   style,
   children,
   ...viewProps
@@ -31,7 +33,13 @@ export function Gradient({
           preserveAspectRatio="none"
         >
           <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+            <LinearGradient
+              id={gradientId}
+              x1="0"
+              y1="0"
+              x2="1"
+              y2={direction === 'diagonal' ? '1' : '0'}
+            >
               {stopColors.map((color, index) => (
                 <Stop
                   key={color}

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing, useTheme } from '@app/theme';
+import { spacing, useIsCompactLayout, useTheme } from '@app/theme';
 
 import { IconCircle, type IconCircleProps } from './IconCircle';
 import { PressableScale } from './PressableScale';
@@ -42,21 +42,27 @@ export function ListRow({
   ...viewProps
 }: ListRowProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const rowStyle = [styles.row, disabled && styles.disabled, style];
   const isChevronVisible =
     hasChevron ?? (onPress !== undefined && viewProps.role === undefined);
 
   const content = (
     <>
-      {icon && <IconCircle icon={icon} tone={tone} />}
+      {icon && !isCompact && <IconCircle icon={icon} tone={tone} />}
       {leading}
       <View style={styles.titles}>
         <Text variant="h4" tone={tone === 'danger' ? 'danger' : 'primary'}>
           {title}
         </Text>
         {Boolean(subtitle) && <Text tone="secondary">{subtitle}</Text>}
+        {value !== undefined && isCompact && (
+          <Text tone="secondary" tabular>
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isCompact && (
         <Text tone="secondary" align="right" tabular style={styles.value}>
           {value}
         </Text>

@@ -41,6 +41,7 @@ export function ProgressBar({
           {ratio > 0 && (
             <Gradient
               name="progress"
+              direction="horizontal"
               style={[styles.fill, { width: `${ratio * 100}%` }]}
             />
           )}

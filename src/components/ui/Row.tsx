@@ -1,12 +1,14 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing } from '@app/theme';
+import { spacing, useIsCompactLayout } from '@app/theme';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof spacing;
   /** Moves children that do not fit onto a new line. */
   wrap?: boolean;
   spaceBetween?: boolean;
+  /** Becomes a column of full-width children in the compact layout. */
+  stackWhenCompact?: boolean;
 }
 
 /** A horizontal stack with vertically centred children. */
@@ -14,16 +16,19 @@ export function Row({
   gap = 'md',
   wrap = false,
   spaceBetween = false,
+  stackWhenCompact = false,
   style,
   ...viewProps
 }: RowProps) {
+  const isStacked = useIsCompactLayout() && stackWhenCompact;
+
   return (
     <View
       {...viewProps}
       style={[
-        styles.row,
+        !isStacked && styles.row,
         { gap: spacing[gap] },
-        wrap && styles.wrap,
+        wrap && !isStacked && styles.wrap,
         spaceBetween && styles.spaceBetween,
         style,
       ]}

@@ -86,7 +86,7 @@ export function Sheet({
         >
           <View {...swipeHandlers} style={styles.header}>
             <View style={styles.handle} />
-            <Text variant="h2" maxFontSizeMultiplier={1.5} style={styles.title}>
+            <Text variant="h2" style={styles.title}>
               {title}
             </Text>
             {Boolean(subtitle) && (

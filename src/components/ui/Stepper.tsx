@@ -71,7 +71,6 @@ export function Stepper({
       variant="h2"
       tabular
       aria-live="polite"
-      maxFontSizeMultiplier={1.5}
       style={onValuePress && styles.editableText}
     >
       {formattedValue}

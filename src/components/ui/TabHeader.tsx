@@ -14,7 +14,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, trailing }: TabHeaderProps) {
   return (
     <Row wrap spaceBetween gap="sm" style={styles.header}>
-      <Text variant="h1" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Text variant="h1" style={styles.title}>
         {title}
       </Text>
       {trailing}

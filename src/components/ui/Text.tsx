@@ -13,6 +13,8 @@ import {
 } from '@app/theme';
 
 export const MAX_FONT_SCALE = 2;
+/** Text that is already large scales less, so that its words still fit on a line. */
+const MAX_LARGE_FONT_SCALE = 1.5;
 
 export type TextTone = keyof ReturnType<typeof useToneStyles>;
 
@@ -27,6 +29,7 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+const LARGE_VARIANTS: readonly TextVariant[] = ['display', 'h1', 'h2'];
 const HEADING_VARIANTS: readonly TextVariant[] = ['h1', 'h2', 'h3'];
 
 export function Text({
@@ -45,7 +48,9 @@ export function Text({
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        LARGE_VARIANTS.includes(variant) ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         variantStyles[variant],

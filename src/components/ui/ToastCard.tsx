@@ -18,22 +18,30 @@ interface ToastCardProps {
 
 export function ToastCard({ type, title, message, isVisible }: ToastCardProps) {
   const styles = useStyles();
+  const textTone = type === 'error' ? 'onBrand' : 'inverse';
   if (!isVisible) {
     return null;
   }
 
   return (
-    <Row role="alert" style={styles.card}>
+    <Row
+      role="alert"
+      style={[styles.card, type === 'error' && styles.errorCard]}
+    >
       {type === 'success' ? (
         <IconCircle icon={Check} tone="solid" size={32} />
       ) : (
         <IconCircle icon={TriangleAlert} tone="danger" size={32} />
       )}
       <View style={styles.texts}>
-        <Text variant="h4" tone="inverse">
+        <Text variant="h4" tone={textTone} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        {Boolean(message) && <Text tone="inverse">{message}</Text>}
+        {Boolean(message) && (
+          <Text tone={textTone} maxFontSizeMultiplier={1.4}>
+            {message}
+          </Text>
+        )}
       </View>
     </Row>
   );
@@ -51,5 +59,6 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     // Touches pass through to the header's controls.
     pointerEvents: 'none',
   },
+  errorCard: { backgroundColor: colors.dangerFill },
   texts: { flex: 1 },
 }));
