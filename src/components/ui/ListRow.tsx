@@ -52,7 +52,11 @@ export function ListRow({
       {icon && !isCompact && <IconCircle icon={icon} tone={tone} />}
       {leading}
       <View style={styles.titles}>
-        <Text variant="h4" tone={tone === 'danger' ? 'danger' : 'primary'}>
+        <Text
+          variant="h4"
+          maxFontSizeMultiplier={1.75}
+          tone={tone === 'danger' ? 'danger' : 'primary'}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && <Text tone="secondary">{subtitle}</Text>}

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing, useIsCompactLayout } from '@app/theme';
@@ -7,7 +8,7 @@ interface RowProps extends ViewProps {
   /** Moves children that do not fit onto a new line. */
   wrap?: boolean;
   spaceBetween?: boolean;
-  /** Becomes a column of full-width children in the compact layout. */
+  /** Puts each child on its own line in the compact layout. */
   stackWhenCompact?: boolean;
 }
 
@@ -18,21 +19,35 @@ export function Row({
   spaceBetween = false,
   stackWhenCompact = false,
   style,
+  children,
   ...viewProps
 }: RowProps) {
   const isStacked = useIsCompactLayout() && stackWhenCompact;
+
+  if (isStacked) {
+    // Each child keeps a horizontal parent, so its `flex` still sets its width and not its height.
+    return (
+      <View {...viewProps} style={[{ gap: spacing[gap] }, style]}>
+        {Children.map(children, child =>
+          child ? <View style={styles.row}>{child}</View> : null,
+        )}
+      </View>
+    );
+  }
 
   return (
     <View
       {...viewProps}
       style={[
-        !isStacked && styles.row,
+        styles.row,
         { gap: spacing[gap] },
-        wrap && !isStacked && styles.wrap,
+        wrap && styles.wrap,
         spaceBetween && styles.spaceBetween,
         style,
       ]}
-    />
+    >
+      {children}
+    </View>
   );
 }
 
