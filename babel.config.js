@@ -16,6 +16,7 @@ module.exports = {
         },
       },
     ],
+    './scripts/inlineBuildSettings',
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
