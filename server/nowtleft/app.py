@@ -10,7 +10,10 @@ from nowtleft.auth import sockets as auth_sockets
 from nowtleft.auth.guards import init_jwt
 from nowtleft.config import Config
 from nowtleft.database import init_database
+from nowtleft.dishes import routes as dish_routes
 from nowtleft.jobs import init_celery
+from nowtleft.listings import routes as listing_routes
+from nowtleft.listings import tasks as listing_tasks  # noqa: F401
 from nowtleft.live_sessions import routes as live_session_routes
 from nowtleft.mail import outbox  # noqa: F401
 from nowtleft.mail.smtp import init_mail
@@ -26,6 +29,8 @@ from nowtleft.vendors import routes as vendor_routes
 
 BLUEPRINTS = [
     auth_routes.blueprint,
+    dish_routes.blueprint,
+    listing_routes.blueprint,
     live_session_routes.blueprint,
     photo_routes.blueprint,
     system_routes.blueprint,

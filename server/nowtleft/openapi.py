@@ -5,6 +5,7 @@ from flask import Flask
 from marshmallow import Schema, fields
 
 from nowtleft.api.schemas import ErrorSchema, ResponseSchema
+from nowtleft.dishes.schemas import DishSchema
 from nowtleft.listings.schemas import ListingSchema
 from nowtleft.live_sessions.schemas import LiveSessionSchema
 from nowtleft.vendors.schemas import VendorSchema
@@ -16,6 +17,7 @@ class VendorEventsSchema(ResponseSchema):
     """The payload of each event that the server sends on the default namespace."""
 
     vendor_update = fields.Nested(VendorSchema, data_key="vendor:update")
+    dish_update = fields.Nested(DishSchema, data_key="dish:update")
     listing_update = fields.Nested(ListingSchema, data_key="listing:update")
     live_update = fields.Nested(LiveSessionSchema, data_key="live:update")
 

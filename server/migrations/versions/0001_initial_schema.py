@@ -179,11 +179,30 @@ def upgrade() -> None:
         sa.Column("custom_co2_per_portion_kg", sa.Numeric(precision=5, scale=2), nullable=True),
         sa.Column("archived", sa.Boolean(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("listing_count", sa.Integer(), nullable=False),
+        sa.Column("last_quantity", sa.Integer(), nullable=True),
+        sa.Column("last_price_pence", sa.Integer(), nullable=True),
+        sa.Column(
+            "last_fulfilment",
+            sa.Enum(
+                "collect",
+                "delivery",
+                "both",
+                name="listingfulfilment",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("last_duration_minutes", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_dishes_vendor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_dishes")),
+        sa.UniqueConstraint(
+            "vendor_id", "idempotency_key", name=op.f("uq_dishes_vendor_id_idempotency_key")
+        ),
     )
-    op.create_index(op.f("ix_dishes_vendor_id"), "dishes", ["vendor_id"], unique=False)
     op.create_table(
         "live_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -240,6 +259,7 @@ def upgrade() -> None:
         ),
         sa.Column("live_mode_featured", sa.Boolean(), nullable=False),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("batch_index", sa.Integer(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -249,7 +269,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_listings_vendor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
         sa.UniqueConstraint(
-            "vendor_id", "idempotency_key", name=op.f("uq_listings_vendor_id_idempotency_key")
+            "vendor_id",
+            "idempotency_key",
+            "batch_index",
+            name=op.f("uq_listings_vendor_id_idempotency_key_batch_index"),
         ),
     )
     op.create_index(op.f("ix_listings_dish_id"), "listings", ["dish_id"], unique=False)
@@ -261,10 +284,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'ended'"),
     )
     op.create_index(
-        op.f("ix_listings_vendor_id_window_end"),
+        op.f("ix_listings_vendor_id_window_end_id"),
         "listings",
-        ["vendor_id", "window_end"],
+        ["vendor_id", "window_end", "id"],
         unique=False,
+    )
+    op.create_table(
+        "listing_edits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_listing_edits_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_edits")),
+        sa.UniqueConstraint(
+            "listing_id",
+            "idempotency_key",
+            name=op.f("uq_listing_edits_listing_id_idempotency_key"),
+        ),
     )
     op.create_table(
         "orders",
@@ -384,7 +425,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_orders_listing_id"), table_name="orders")
     op.drop_table("orders")
-    op.drop_index(op.f("ix_listings_vendor_id_window_end"), table_name="listings")
+    op.drop_table("listing_edits")
+    op.drop_index(op.f("ix_listings_vendor_id_window_end_id"), table_name="listings")
     op.drop_index(
         "ix_listings_unended", table_name="listings", postgresql_where=sa.text("status <> 'ended'")
     )
@@ -396,7 +438,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.drop_table("live_sessions")
-    op.drop_index(op.f("ix_dishes_vendor_id"), table_name="dishes")
     op.drop_table("dishes")
     op.drop_index(op.f("ix_auth_sessions_vendor_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Numeric
+from sqlalchemy import ForeignKey, Numeric, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -49,6 +49,12 @@ class Allergen(StrEnum):
     SULPHITES = "sulphites"
 
 
+class ListingFulfilment(StrEnum):
+    COLLECT = "collect"
+    DELIVERY = "delivery"
+    BOTH = "both"
+
+
 DEFAULT_CO2_PER_PORTION_KG = {
     Category.MAIN: Decimal("1.3"),
     Category.SMALL_PLATE: Decimal("0.6"),
@@ -65,8 +71,9 @@ DEFAULT_CO2_PER_PORTION_KG = {
 
 class Dish(Model):
     __tablename__ = "dishes"
+    __table_args__ = (UniqueConstraint("vendor_id", "idempotency_key"),)
 
-    vendor_id: Mapped[UUID] = mapped_column(ForeignKey("vendors.id"), index=True)
+    vendor_id: Mapped[UUID] = mapped_column(ForeignKey("vendors.id"))
     name: Mapped[str]
     category: Mapped[Category]
     dietary_tags: Mapped[list[DietaryTag]] = mapped_column(ARRAY(create_enum_type(DietaryTag)))
@@ -77,7 +84,15 @@ class Dish(Model):
     custom_co2_per_portion_kg: Mapped[Decimal | None] = mapped_column(Numeric(5, 2))
     archived: Mapped[bool] = mapped_column(default=False)
     version: Mapped[int] = mapped_column(default=1)
+    idempotency_key: Mapped[str | None]
     created_at: Mapped[datetime]
+
+    # Usage is stored at each post, so that reading it does not slow as history grows.
+    listing_count: Mapped[int] = mapped_column(default=0)
+    last_quantity: Mapped[int | None]
+    last_price_pence: Mapped[int | None]
+    last_fulfilment: Mapped[ListingFulfilment | None]
+    last_duration_minutes: Mapped[int | None]
 
     @property
     def photo_url(self) -> str | None:

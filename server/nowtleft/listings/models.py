@@ -7,13 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from nowtleft.database import Model
 from nowtleft.dishes.models import Dish
+from nowtleft.dishes.models import ListingFulfilment as ListingFulfilment
 from nowtleft.vendors.models import Vendor
-
-
-class ListingFulfilment(StrEnum):
-    COLLECT = "collect"
-    DELIVERY = "delivery"
-    BOTH = "both"
 
 
 class ListingStatus(StrEnum):
@@ -26,8 +21,8 @@ class Listing(Model):
     __tablename__ = "listings"
     __table_args__ = (
         CheckConstraint("sold_count BETWEEN 0 AND quantity", name="sold_count_within_quantity"),
-        UniqueConstraint("vendor_id", "idempotency_key"),
-        Index(None, "vendor_id", "window_end"),
+        UniqueConstraint("vendor_id", "idempotency_key", "batch_index"),
+        Index(None, "vendor_id", "window_end", "id"),
         Index("ix_listings_unended", "window_end", postgresql_where=text("status <> 'ended'")),
     )
 
@@ -47,6 +42,7 @@ class Listing(Model):
     status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.LIVE)
     live_mode_featured: Mapped[bool] = mapped_column(default=False)
     idempotency_key: Mapped[str | None]
+    batch_index: Mapped[int] = mapped_column(default=0)
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
 
@@ -60,6 +56,16 @@ class Listing(Model):
     def has_ended(self, now: datetime) -> bool:
         """A listing ends at window_end even if the expiry job has not yet set its status."""
         return self.status == ListingStatus.ENDED or self.window_end <= now
+
+
+class ListingEdit(Model):
+    """The idempotency key of an applied edit, so that a retry does not apply it again."""
+
+    __tablename__ = "listing_edits"
+    __table_args__ = (UniqueConstraint("listing_id", "idempotency_key"),)
+
+    listing_id: Mapped[UUID] = mapped_column(ForeignKey("listings.id", ondelete="CASCADE"))
+    idempotency_key: Mapped[str]
 
 
 IS_UNENDED = Listing.status != literal(ListingStatus.ENDED.value, literal_execute=True)

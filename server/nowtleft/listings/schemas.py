@@ -1,8 +1,72 @@
-from marshmallow import fields
+from datetime import date
+from typing import Any
 
-from nowtleft.api.schemas import ResponseSchema
-from nowtleft.dishes.schemas import DishSummarySchema
+from marshmallow import ValidationError, fields, validate, validates_schema
+
+from nowtleft.api.fields import SUPPORTED_YEARS, BoundedInteger, Timestamp
+from nowtleft.api.idempotency import IdempotencyKey
+from nowtleft.api.pagination import PageQuerySchema, PageSchema
+from nowtleft.api.schemas import RequestSchema, ResponseSchema
+from nowtleft.dishes.schemas import Description, DishSummarySchema
 from nowtleft.listings.models import ListingFulfilment, ListingStatus
+from nowtleft.listings.rules import MAXIMUM_QUANTITY, QUANTITY_RANGE_MESSAGE
+
+MAXIMUM_BATCH_SIZE = 100
+
+
+class Quantity(BoundedInteger):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(1, MAXIMUM_QUANTITY, QUANTITY_RANGE_MESSAGE, **kwargs)
+
+
+class ListingDraftSchema(RequestSchema):
+    dish_id = fields.UUID(required=True)
+    quantity = Quantity(required=True)
+    price_pence = fields.Integer(
+        strict=True, metadata={"description": "20% to 70% of the menu price. Defaults to 50%."}
+    )
+    window_start = Timestamp(metadata={"description": "Defaults to now."})
+    window_end = Timestamp(required=True)
+    fulfilment = fields.Enum(ListingFulfilment, by_value=True, required=True)
+    description = Description()
+
+
+class ListingRequestSchema(ListingDraftSchema):
+    client_id = IdempotencyKey()
+
+
+class ListingBatchRequestSchema(RequestSchema):
+    items = fields.List(
+        fields.Nested(ListingDraftSchema),
+        required=True,
+        validate=validate.Length(1, MAXIMUM_BATCH_SIZE, error="Post {min} to {max} at a time."),
+    )
+    client_id = IdempotencyKey()
+
+
+class ListingUpdateRequestSchema(RequestSchema):
+    quantity = Quantity()
+    quantity_change = BoundedInteger(
+        -MAXIMUM_QUANTITY,
+        MAXIMUM_QUANTITY,
+        metadata={"description": "Added to the current quantity, so concurrent edits all count."},
+    )
+    price_pence = fields.Integer(strict=True)
+    description = Description()
+
+    @validates_schema
+    def validate_single_quantity_field(self, body: dict[str, Any], **_: Any) -> None:
+        if "quantity" in body and "quantity_change" in body:
+            raise ValidationError("Send quantity or quantityChange, not both.", "quantityChange")
+
+
+class ListingQuerySchema(PageQuerySchema):
+    day = fields.Date(
+        data_key="date",
+        load_default=None,
+        validate=validate.Range(date(SUPPORTED_YEARS[0], 1, 1), date(SUPPORTED_YEARS[-1], 12, 31)),
+        metadata={"description": "A London date. Defaults to today."},
+    )
 
 
 class ListingSchema(ResponseSchema):
@@ -23,3 +87,7 @@ class ListingSchema(ResponseSchema):
     live_mode_featured = fields.Boolean()
     version = fields.Integer()
     created_at = fields.AwareDateTime()
+
+
+class ListingPageSchema(PageSchema):
+    items = fields.List(fields.Nested(ListingSchema))
