@@ -39,7 +39,7 @@ async function probePort(host, port) {
 /**
  * Polls `url` until it answers with a 2xx status, or rejects when `signal` aborts.
  * @param {string} url
- * @param {AbortSignal} signal
+ * @param {AbortSignal} [signal]
  */
 async function waitForUrl(url, signal) {
   while (!(await fetch(url, { signal }).catch(() => null))?.ok) {

@@ -1,6 +1,7 @@
 const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { PassThrough } = require('node:stream');
 const { concurrently } = require('concurrently');
 
 const testLogins = require('../test-logins.json');
@@ -39,7 +40,7 @@ const serverOptions = {
 const commands = [
   {
     name: 'api',
-    command: `.venv/bin/gunicorn -c gunicorn.conf.py -b ${bindHost}:${API_PORT} --reload --graceful-timeout 1 dev.wsgi:app`,
+    command: `.venv/bin/gunicorn -c gunicorn.conf.py -b ${bindHost}:${API_PORT} --reload --no-control-socket --graceful-timeout 1 dev.wsgi:app`,
     ...serverOptions,
   },
   {
@@ -58,7 +59,8 @@ const commands = [
   },
   {
     name: 'preview',
-    command: `react-native start --no-interactive --host ${LOOPBACK} --port ${PREVIEW_PORT} --config dev/metro.config.js`,
+    // `react-native start` would answer / with its own page.
+    command: `metro serve --host ${LOOPBACK} --port ${PREVIEW_PORT} --config dev/metro.config.js`,
   },
 ];
 
@@ -75,7 +77,37 @@ function prepareDatabase() {
   }
 }
 
-function printSummary() {
+/** Runs every command until one of them exits or the user presses Ctrl-C. */
+async function runCommands() {
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
+  process.once('SIGINT', () => {
+    // Interrupted processes print tracebacks that are not errors.
+    outputStream.unpipe().resume();
+    console.log('\nStopping…');
+  });
+  const { result } = concurrently(commands, {
+    cwd: PROJECT_ROOT,
+    killOthersOn: ['failure', 'success'],
+    killTimeout: 5000,
+    outputStream,
+    padPrefix: true,
+    prefixColors: 'auto',
+  });
+  const exitCode = await result.then(
+    () => 0,
+    () => 1,
+  );
+  process.exit(exitCode);
+}
+
+async function printSummaryWhenReady() {
+  const readinessUrls = [
+    `http://${LOOPBACK}:${API_PORT}/health`,
+    `http://${LOOPBACK}:${METRO_PORT}/status`,
+    `http://${LOOPBACK}:${PREVIEW_PORT}/`,
+  ];
+  await Promise.all(readinessUrls.map(url => waitForUrl(url)));
   const loginLines = testLogins.map(
     ({ email, password, description }) =>
       `  ${email} / ${password}\n    ${description}`,
@@ -103,31 +135,7 @@ async function startDevelopment() {
   fs.mkdirSync(path.join(SERVER_DIRECTORY, 'var'), { recursive: true });
   prepareDatabase();
 
-  const { result } = concurrently(commands, {
-    cwd: PROJECT_ROOT,
-    killOthersOn: ['failure', 'success'],
-    killTimeout: 5000,
-    padPrefix: true,
-    prefixColors: 'auto',
-  });
-  const shutdown = new AbortController();
-  const exit = result
-    .catch(() => {
-      process.exitCode = 1;
-    })
-    .finally(() => shutdown.abort());
-
-  const readinessUrls = [
-    `http://${LOOPBACK}:${API_PORT}/health`,
-    `http://${LOOPBACK}:${METRO_PORT}/status`,
-    `http://${LOOPBACK}:${PREVIEW_PORT}/status`,
-  ];
-  await Promise.race([
-    exit,
-    Promise.all(
-      readinessUrls.map(url => waitForUrl(url, shutdown.signal)),
-    ).then(printSummary),
-  ]);
+  await Promise.all([runCommands(), printSummaryWhenReady()]);
 }
 
 startDevelopment().catch(error => {
