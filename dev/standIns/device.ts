@@ -38,7 +38,10 @@ export const network: NetworkStatus = {
 
 export const sound: Sound = {
   playChime() {
-    records.chimeCount += 1;
+    // A phone plays the chime only in the foreground.
+    if (document.visibilityState === 'visible') {
+      records.chimeCount += 1;
+    }
   },
 };
 

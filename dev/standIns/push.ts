@@ -33,6 +33,10 @@ export const push: PushService = {
   async showLocal(notification) {
     if (settings.notificationPermission === 'granted') {
       records.notifications.push(notification);
+      // A phone reports the delivery of the app's own notifications too.
+      if (notification.kind === 'arrival') {
+        fireArrival(notification.orderId);
+      }
     }
   },
   async cancelLocal(notificationId) {

@@ -14,6 +14,8 @@ import type { TestVendor } from './api';
 const PREVIEW_URL = 'http://preview.localhost';
 // Gives access to the app's localStorage before the app starts.
 const BLANK_PAGE_PATH = '/blank';
+// The query cache is written to storage at most once a second.
+const CACHE_WRITE_DELAY_MS = 1200;
 const SOCKET_IO_EVENT_PREFIX = '42';
 
 /** An exact path such as `/orders`, or a pattern, without the query string. */
@@ -62,6 +64,12 @@ export class Phone {
     }
     await this.page.goto(PREVIEW_URL);
     return this.page;
+  }
+
+  /** Launches the app again, keeping its storage. It also works offline. */
+  async restart(): Promise<void> {
+    await this.page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+    await this.page.reload();
   }
 
   /** Changes the device's settings now and for every later launch. */

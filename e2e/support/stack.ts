@@ -37,7 +37,7 @@ export class Stack {
     const startup = new AbortController();
     const timer = setTimeout(() => startup.abort(), STARTUP_TIMEOUT_MS);
     for (const command of [
-      `gunicorn -c gunicorn.conf.py -b ${HOST}:${port} --graceful-timeout 1 dev.wsgi:app`,
+      `gunicorn -c gunicorn.conf.py -b ${HOST}:${port} --no-control-socket --graceful-timeout 1 dev.wsgi:app`,
       WORKER_COMMAND,
     ]) {
       this.startProcess(command).on('exit', () => startup.abort());
