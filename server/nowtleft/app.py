@@ -8,8 +8,11 @@ from nowtleft.api.rate_limits import init_rate_limits
 from nowtleft.auth import routes as auth_routes
 from nowtleft.auth import sockets as auth_sockets
 from nowtleft.auth.guards import init_jwt
+from nowtleft.chat import routes as chat_routes
+from nowtleft.chat import sockets as chat_sockets
 from nowtleft.config import Config
 from nowtleft.database import init_database
+from nowtleft.device_tokens import routes as device_token_routes
 from nowtleft.dishes import routes as dish_routes
 from nowtleft.jobs import init_celery
 from nowtleft.listings import routes as listing_routes
@@ -18,7 +21,10 @@ from nowtleft.live_sessions import routes as live_session_routes
 from nowtleft.mail import outbox  # noqa: F401
 from nowtleft.mail.smtp import init_mail
 from nowtleft.openapi import init_api
-from nowtleft.orders import models as order_models  # noqa: F401
+from nowtleft.orders import dish_edits as order_dish_edits  # noqa: F401
+from nowtleft.orders import platform_routes as platform_order_routes
+from nowtleft.orders import routes as order_routes
+from nowtleft.orders import tasks as order_tasks  # noqa: F401
 from nowtleft.photos import routes as photo_routes
 from nowtleft.photos.storage import init_photo_storage
 from nowtleft.platform_keys import sockets as platform_sockets
@@ -31,14 +37,19 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     dish_routes.blueprint,
     listing_routes.blueprint,
+    chat_routes.blueprint,
+    device_token_routes.blueprint,
     live_session_routes.blueprint,
+    order_routes.blueprint,
     photo_routes.blueprint,
+    platform_order_routes.blueprint,
     system_routes.blueprint,
     vendor_routes.blueprint,
 ]
 
 SOCKET_MODULES = [
     auth_sockets,
+    chat_sockets,
     platform_sockets,
 ]
 

@@ -1,10 +1,19 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from enum import StrEnum
 from typing import Annotated
 
 from flask import current_app
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+class RefundPolicy(StrEnum):
+    """When the customer of a no-show is refunded."""
+
+    NEVER = "never"
+    UNLESS_READY = "unless_ready"
+    ALWAYS = "always"
 
 
 class Config(BaseSettings):
@@ -20,6 +29,8 @@ class Config(BaseSettings):
     redis_url: str
     redis_namespace: str = "nowtleft"
     photo_storage_url: str = "var/photos"
+
+    no_show_refund_policy: RefundPolicy = RefundPolicy.UNLESS_READY
 
     smtp_host: str
     smtp_port: int = 587

@@ -5,9 +5,16 @@ from flask import Flask
 from marshmallow import Schema, fields
 
 from nowtleft.api.schemas import ErrorSchema, ResponseSchema
+from nowtleft.chat.schemas import (
+    ChatMessageSchema,
+    ChatReadSchema,
+    ChatSendSchema,
+    ReadReceiptSchema,
+)
 from nowtleft.dishes.schemas import DishSchema
 from nowtleft.listings.schemas import ListingSchema
 from nowtleft.live_sessions.schemas import LiveSessionSchema
+from nowtleft.orders.schemas import OrderSchema, PlatformOrderSchema
 from nowtleft.vendors.schemas import VendorSchema
 
 API_VERSION = "1.0.0"
@@ -20,10 +27,34 @@ class VendorEventsSchema(ResponseSchema):
     dish_update = fields.Nested(DishSchema, data_key="dish:update")
     listing_update = fields.Nested(ListingSchema, data_key="listing:update")
     live_update = fields.Nested(LiveSessionSchema, data_key="live:update")
+    order_new = fields.Nested(OrderSchema, data_key="order:new")
+    order_update = fields.Nested(OrderSchema, data_key="order:update")
+    order_arrived = fields.Nested(OrderSchema, data_key="order:arrived")
+    chat_message = fields.Nested(ChatMessageSchema, data_key="chat:message")
+    chat_read = fields.Nested(ReadReceiptSchema, data_key="chat:read")
+
+
+class VendorClientEventsSchema(ResponseSchema):
+    """The payload of each acknowledged event that a phone sends on the default namespace."""
+
+    chat_send = fields.Nested(ChatSendSchema, data_key="chat:send")
+    chat_read = fields.Nested(ChatReadSchema, data_key="chat:read")
+
+
+class PlatformEventsSchema(ResponseSchema):
+    """The payload of each event that the server sends on the /platform namespace."""
+
+    order_new = fields.Nested(PlatformOrderSchema, data_key="order:new")
+    order_update = fields.Nested(PlatformOrderSchema, data_key="order:update")
+    order_corrected = fields.Nested(PlatformOrderSchema, data_key="order:corrected")
+    chat_message = fields.Nested(ChatMessageSchema, data_key="chat:message")
+    chat_read = fields.Nested(ReadReceiptSchema, data_key="chat:read")
 
 
 SOCKET_SCHEMAS: list[type[Schema]] = [
     VendorEventsSchema,
+    VendorClientEventsSchema,
+    PlatformEventsSchema,
 ]
 
 

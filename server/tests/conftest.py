@@ -17,8 +17,9 @@ from nowtleft.platform_keys.models import Scope
 from nowtleft.realtime.managers import RevokingManager
 from nowtleft.services import Services
 from tests.clients import ApiClient, SocketClient, create_platform_client, create_vendor_client
-from tests.factories import create_vendor
+from tests.factories import create_listing, create_vendor
 from tests.fakes import FakeClock, FakeMailer
+from tests.order_actions import place_order
 
 
 @pytest.fixture(scope="session")
@@ -119,3 +120,19 @@ def vendor_socket(connect_socket, vendor_client):
 @pytest.fixture
 def platform_socket(connect_socket, platform_client):
     return connect_socket("/platform", {"apiKey": platform_client.secret})
+
+
+@pytest.fixture
+def listing(vendor):
+    """Five portions at £4.50, for collection or delivery from 20:00 to 21:00."""
+    return create_listing(vendor)
+
+
+@pytest.fixture
+def order(listing):
+    return place_order(listing)
+
+
+@pytest.fixture
+def delivery_order(listing):
+    return place_order(listing, fulfilment="delivery", deliveryFeePence=300)

@@ -226,6 +226,35 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["vendor_id"], ["vendors.id"], name=op.f("fk_device_tokens_vendor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_device_tokens_token")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_device_tokens_vendor_id"), "device_tokens", ["vendor_id"], unique=False
+    )
+    op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vendor_id", sa.Uuid(), nullable=False),
@@ -366,6 +395,13 @@ def upgrade() -> None:
         sa.Column("vendor_net_pence", sa.Integer(), nullable=False),
         sa.Column("delivery_fee_pence", sa.Integer(), nullable=False),
         sa.Column(
+            "refund_policy",
+            sa.Enum(
+                "never", "unless_ready", "always", name="refundpolicy", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "fulfilment",
             sa.Enum("collect", "delivery", name="orderfulfilment", native_enum=False, length=32),
             nullable=False,
@@ -392,11 +428,51 @@ def upgrade() -> None:
             sa.Enum("app", "live_link", name="ordersource", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("payable_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("no_show_corrected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rider_id", sa.Text(), nullable=True),
+        sa.Column(
+            "rider_status",
+            sa.Enum(
+                "unassigned",
+                "assigned",
+                "arrived",
+                "picked_up",
+                name="riderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("rider_status_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "placement_alert",
+            sa.Enum("unseen", "emailed", "seen", name="alertstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "arrival_alert",
+            sa.Enum("unseen", "emailed", "seen", name="alertstatus", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("unread_message_count", sa.Integer(), nullable=False),
+        sa.Column("last_message_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "last_message_sender_role",
+            sa.Enum("vendor", "customer", "rider", name="senderrole", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("last_message_body", sa.Text(), nullable=True),
+        sa.Column("last_message_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "item_total_pence = platform_fee_pence + vendor_net_pence",
             name=op.f("ck_orders_amounts_balance"),
@@ -405,9 +481,19 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["listing_id"], ["listings.id"], name=op.f("fk_orders_listing_id")),
         sa.ForeignKeyConstraint(["vendor_id"], ["vendors.id"], name=op.f("fk_orders_vendor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
-        sa.UniqueConstraint("idempotency_key", name=op.f("uq_orders_idempotency_key")),
+        sa.UniqueConstraint(
+            "listing_id", "idempotency_key", name=op.f("uq_orders_listing_id_idempotency_key")
+        ),
     )
-    op.create_index(op.f("ix_orders_listing_id"), "orders", ["listing_id"], unique=False)
+    op.create_index(op.f("ix_orders_dish_id"), "orders", ["dish_id"], unique=False)
+    op.create_index(op.f("ix_orders_updated_at_id"), "orders", ["updated_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_vendor_id_ended_at_id"),
+        "orders",
+        ["vendor_id", "ended_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NOT NULL"),
+    )
     op.create_index(
         "uq_orders_open_pickup_code",
         "orders",
@@ -415,15 +501,80 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status IN ('placed', 'ready')"),
     )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "sender_role",
+            sa.Enum("vendor", "customer", "rider", name="senderrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_chat_messages_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "order_id",
+            "sender_role",
+            "client_id",
+            name=op.f("uq_chat_messages_order_id_sender_role_client_id"),
+        ),
+        sa.UniqueConstraint(
+            "order_id", "sequence", name=op.f("uq_chat_messages_order_id_sequence")
+        ),
+    )
+    op.create_table(
+        "order_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "placed",
+                "ready",
+                "customer_arrived",
+                "rider_assigned",
+                "rider_unassigned",
+                "rider_arrived",
+                "collected",
+                "cancelled",
+                "no_show",
+                "no_show_corrected",
+                name="ordereventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
+        sa.UniqueConstraint("order_id", "sequence", name=op.f("uq_order_events_order_id_sequence")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("order_events")
+    op.drop_table("chat_messages")
     op.drop_index(
         "uq_orders_open_pickup_code",
         table_name="orders",
         postgresql_where=sa.text("status IN ('placed', 'ready')"),
     )
-    op.drop_index(op.f("ix_orders_listing_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_vendor_id_ended_at_id"),
+        table_name="orders",
+        postgresql_where=sa.text("ended_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_orders_updated_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_dish_id"), table_name="orders")
     op.drop_table("orders")
     op.drop_table("listing_edits")
     op.drop_index(op.f("ix_listings_vendor_id_window_end_id"), table_name="listings")
@@ -432,6 +583,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_listings_dish_id"), table_name="listings")
     op.drop_table("listings")
+    op.drop_index(op.f("ix_device_tokens_vendor_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(
         "uq_live_sessions_open_vendor_id",
         table_name="live_sessions",
