@@ -3,9 +3,6 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '@app/theme';
 
-/** A refetch started offline is paused, and its promise does not settle until the device reconnects. */
-const SPINNER_TIMEOUT_MS = 4000;
-
 interface PullToRefreshProps
   extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
   onRefresh: () => Promise<unknown>;
@@ -21,14 +18,9 @@ export function PullToRefresh({
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
-    const timeoutId = setTimeout(
-      () => setIsRefreshing(false),
-      SPINNER_TIMEOUT_MS,
-    );
     try {
       await onRefresh();
     } finally {
-      clearTimeout(timeoutId);
       setIsRefreshing(false);
     }
   }
