@@ -51,7 +51,7 @@ function checkResources(platform, appSource, project) {
 }
 
 function checkVersions(project, expectedVersion) {
-  return project.versions
+  return [...new Set(project.versions)]
     .filter(version => version !== expectedVersion)
     .map(
       version =>
