@@ -2,12 +2,13 @@
 
 from typing import Annotated
 
-from pydantic import SecretStr
+from pydantic import Field, SecretStr
 from pydantic_settings import NoDecode
 
 from nowtleft.config import Config
 
 PLATFORM_KEY_SECRET = "dev-platform-key"
+PAYOUT_PROVIDER_PATH = "/dev/payout-provider"
 
 
 class DevelopmentConfig(Config):
@@ -21,3 +22,8 @@ class DevelopmentConfig(Config):
     smtp_host: str = "localhost"
     mail_sender: str = "Nowtleft <hello@nowtleft.example>"
     auth_rate_limit_per_ip: str = "10000 per minute"
+    payout_provider_url: str = Field(
+        default_factory=lambda settings: settings["public_url"] + PAYOUT_PROVIDER_PATH
+    )
+    payout_provider_secret: SecretStr = SecretStr("development-payout-secret-never-in-production")
+    ios_store_url: str = "https://apps.apple.example/app/nowtleft"

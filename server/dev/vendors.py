@@ -1,7 +1,7 @@
 """Creates vendors without going through sign-up and review."""
 
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from nowtleft.auth.passwords import hash_password
 from nowtleft.clock import get_now
@@ -15,12 +15,21 @@ CITY_ADDRESSES = {
 }
 
 
+def get_account_id(vendor_id: UUID) -> str:
+    """Return the id that the payout stand-in gives the vendor's account."""
+    return f"account_{vendor_id.hex}"
+
+
 def create_trading_vendor(
-    city: CityName = CityName.LEEDS, password: str | None = None, **overrides: Any
+    city: CityName = CityName.LEEDS,
+    password: str | None = None,
+    payout_status: PayoutStatus = PayoutStatus.ACTIVE,
+    **overrides: Any,
 ) -> Vendor:
     """Create an approved vendor with active payouts. overrides are Vendor attributes."""
     vendor_id = uuid4()
     now = get_now()
+    has_payout_account = payout_status != PayoutStatus.NONE
     defaults = {
         "id": vendor_id,
         "email": f"vendor-{vendor_id.hex[:12]}@example.com",
@@ -35,8 +44,9 @@ def create_trading_vendor(
         "verification_status": VerificationStatus.APPROVED,
         "submitted_at": now,
         "reviewed_at": now,
-        "payout_account_id": f"account_{vendor_id.hex}",
-        "payout_status": PayoutStatus.ACTIVE,
+        "payout_account_id": get_account_id(vendor_id) if has_payout_account else None,
+        "payout_status": payout_status,
+        "has_activated_payouts": payout_status == PayoutStatus.ACTIVE,
         "created_at": now,
     }
     vendor = Vendor(**defaults | overrides)

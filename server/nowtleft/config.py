@@ -7,6 +7,8 @@ from flask import current_app
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+AppVersion = Annotated[str, Field(pattern=r"^[0-9]+(\.[0-9]+)*$")]
+
 
 class RefundPolicy(StrEnum):
     """When the customer of a no-show is refunded."""
@@ -38,6 +40,15 @@ class Config(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+
+    payout_provider_url: str
+    payout_provider_secret: SecretStr = Field(min_length=32)
+    payout_provider_timeout_seconds: float = 5
+
+    ios_latest_version: AppVersion = "1.0.0"
+    ios_store_url: str
+    android_latest_version: AppVersion = "1.0.0"
+    android_store_url: str = "https://play.google.com/store/apps/details?id=uk.nowtleft.vendor"
 
     auth_rate_limit_per_ip: str = "30 per 10 minutes"
 

@@ -84,6 +84,11 @@ def transaction() -> Iterator[None]:
     run_callbacks(after_commit)
 
 
+def release_connection() -> None:
+    """Return the connection to the pool before slow work. Call it outside transaction()."""
+    db.session.commit()
+
+
 def call_after_commit(callback: Callable[[], object]) -> None:
     db.session.info["after_commit"].append(callback)
 

@@ -57,5 +57,9 @@ class FieldError(InvalidInputError):
         super().__init__({field_name: [message]})
 
 
+class RateLimitError(ApiError):
+    status_code = 429
+
+
 class UnavailableError(ApiError):
     status_code = 503

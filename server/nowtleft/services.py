@@ -8,6 +8,9 @@ import socketio
 from flask import current_app
 from flask_mail import Message
 
+from nowtleft.payouts.provider import PayoutProvider
+from nowtleft.system.releases import Release
+
 
 @dataclass(frozen=True)
 class Services:
@@ -18,6 +21,9 @@ class Services:
     socket_manager: socketio.Manager
     """Tracks this process's sockets and delivers published events to them."""
     event_publisher: socketio.Manager
+    payout_provider: PayoutProvider
+    get_releases: Callable[[], dict[str, Release]]
+    """Returns the app's newest release for ios and for android."""
 
 
 def get_services() -> Services:

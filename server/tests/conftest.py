@@ -16,9 +16,10 @@ from nowtleft.photos.storage import get_file_system
 from nowtleft.platform_keys.models import Scope
 from nowtleft.realtime.managers import RevokingManager
 from nowtleft.services import Services
+from nowtleft.system.releases import get_configured_releases
 from tests.clients import ApiClient, SocketClient, create_platform_client, create_vendor_client
 from tests.factories import create_listing, create_vendor
-from tests.fakes import FakeClock, FakeMailer
+from tests.fakes import FakeClock, FakeMailer, FakePayoutProvider
 from tests.order_actions import place_order
 
 
@@ -45,7 +46,12 @@ def mailer():
 
 
 @pytest.fixture(scope="session")
-def app(config, clock, mailer):
+def payout_provider(config):
+    return FakePayoutProvider(config)
+
+
+@pytest.fixture(scope="session")
+def app(config, clock, mailer, payout_provider):
     socket_manager = RevokingManager()
     services = Services(
         get_now=clock.get_now,
@@ -53,6 +59,8 @@ def app(config, clock, mailer):
         send_task=run_task_inline,
         socket_manager=socket_manager,
         event_publisher=socket_manager,
+        payout_provider=payout_provider,
+        get_releases=lambda: get_configured_releases(config),
     )
     app = create_app(config, services)
     app.test_client_class = ApiClient
@@ -64,9 +72,10 @@ def app(config, clock, mailer):
 
 
 @pytest.fixture(autouse=True)
-def isolate_test(app, clock, mailer):
+def isolate_test(app, clock, mailer, payout_provider):
     clock.reset()
     mailer.reset()
+    payout_provider.reset()
     with app.app_context():
         yield
         db.session.rollback()

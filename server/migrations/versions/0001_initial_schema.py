@@ -10,6 +10,16 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+        sa.UniqueConstraint("email", name=op.f("uq_email_codes_email")),
+    )
+    op.create_table(
         "outgoing_emails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -77,6 +87,7 @@ def upgrade() -> None:
         ),
         sa.Column("rejection_reason", sa.Text(), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submission_key", sa.Text(), nullable=True),
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("payout_account_id", sa.Text(), nullable=True),
         sa.Column(
@@ -86,6 +97,10 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("has_activated_payouts", sa.Boolean(), nullable=False),
+        sa.Column("payout_account_version", sa.Integer(), nullable=False),
+        sa.Column("bank_details_version", sa.Integer(), nullable=False),
+        sa.Column("payout_link_created_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("notify_new_orders", sa.Boolean(), nullable=False),
         sa.Column("notify_arrivals", sa.Boolean(), nullable=False),
         sa.Column("notify_messages", sa.Boolean(), nullable=False),
@@ -93,6 +108,7 @@ def upgrade() -> None:
         sa.Column("notify_unseen_by_email", sa.Boolean(), nullable=False),
         sa.Column("notify_statements_by_email", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_vendors")),
         sa.UniqueConstraint("email", name=op.f("uq_vendors_email")),
         sa.UniqueConstraint("payout_account_id", name=op.f("uq_vendors_payout_account_id")),
@@ -224,6 +240,40 @@ def upgrade() -> None:
         ["vendor_id"],
         unique=True,
         postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
+        "pending_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column(
+            "city",
+            sa.Enum("Leeds", "Hull", name="cityname", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("hygiene_rating", sa.Integer(), nullable=False),
+        sa.Column("hygiene_register_id", sa.Text(), nullable=False),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["vendor_id"], ["vendors.id"], name=op.f("fk_pending_changes_vendor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_changes")),
+        sa.UniqueConstraint("vendor_id", name=op.f("uq_pending_changes_vendor_id")),
+    )
+    op.create_table(
+        "verification_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vendor_id"], ["vendors.id"], name=op.f("fk_verification_photos_vendor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_photos")),
+    )
+    op.create_index(
+        op.f("ix_verification_photos_vendor_id"), "verification_photos", ["vendor_id"], unique=False
     )
     op.create_table(
         "device_tokens",
@@ -586,6 +636,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_vendor_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_verification_photos_vendor_id"), table_name="verification_photos")
+    op.drop_table("verification_photos")
+    op.drop_table("pending_changes")
     op.drop_index(
         "uq_live_sessions_open_vendor_id",
         table_name="live_sessions",
@@ -598,3 +651,4 @@ def downgrade() -> None:
     op.drop_table("vendors")
     op.drop_table("platform_keys")
     op.drop_table("outgoing_emails")
+    op.drop_table("email_codes")

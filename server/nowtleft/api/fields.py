@@ -59,6 +59,22 @@ class EmailAddress(StorableString):
         return " ".join(map(remove_invisible_characters, words)).strip()
 
 
+class Digits(StorableString):
+    """A string of digits, which may be typed or pasted in groups: 123 456 or 123-456."""
+
+    def __init__(self, min_length: int, max_length: int, error: str, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.pattern = re.compile(f"[0-9]{{{min_length},{max_length}}}")
+        self.error_messages.update(required=error, digits=error)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        text = remove_invisible_characters(super()._deserialize(value, *args, **kwargs))
+        digits = re.sub("(?<=[0-9])-(?=[0-9])", "", text)
+        if not self.pattern.fullmatch(digits):
+            raise self.make_error("digits")
+        return digits
+
+
 class BoundedInteger(fields.Integer):
     """A JSON integer from minimum to maximum inclusive. It refuses 1.5 rather than truncate it."""
 

@@ -9,8 +9,10 @@ from flask_jwt_extended import JWTManager, get_current_user, jwt_required
 from flask_smorest import Blueprint
 
 from nowtleft.api.error_handlers import create_error_response
+from nowtleft.api.rate_limits import limiter
 from nowtleft.auth.models import AuthSession
 from nowtleft.auth.sessions import find_active_session
+from nowtleft.config import get_config
 from nowtleft.errors import UnauthenticatedError
 from nowtleft.vendors.models import Vendor
 
@@ -33,6 +35,11 @@ def init_jwt(app: Flask) -> None:
 def vendor_required(view: View) -> View:
     """Require a vendor's token. Apply it above the decorators that parse the request."""
     return Blueprint.doc(security=[{"vendorToken": []}])(cast(View, jwt_required()(view)))
+
+
+def limit_attempts_per_ip(view: View) -> View:
+    """Limit a route that sends a code or checks a code or password."""
+    return cast(View, limiter.limit(lambda: get_config().auth_rate_limit_per_ip)(view))
 
 
 def get_current_session() -> AuthSession:

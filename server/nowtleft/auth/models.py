@@ -17,3 +17,14 @@ class AuthSession(Model):
     expires_at: Mapped[datetime]
 
     vendor: Mapped[Vendor] = relationship(lazy="joined", innerjoin=True)
+
+
+class EmailCode(Model):
+    """The latest one-time code sent to an address, which need not be registered."""
+
+    __tablename__ = "email_codes"
+
+    email: Mapped[str] = mapped_column(unique=True)
+    code_hash: Mapped[str]
+    wrong_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import any_, func, literal, select
+from sqlalchemy import any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from nowtleft.auth.models import AuthSession
@@ -41,6 +41,14 @@ def issue_token(auth_session: AuthSession) -> Authentication:
 def revoke_session(auth_session: AuthSession) -> None:
     db.session.delete(auth_session)
     disconnect_credential(auth_session.id, VENDOR_NAMESPACE)
+
+
+def revoke_sessions(vendor: Vendor, kept_session: AuthSession | None = None) -> None:
+    statement = delete(AuthSession).where(AuthSession.vendor_id == vendor.id)
+    if kept_session:
+        statement = statement.where(AuthSession.id != kept_session.id)
+    for session_id in db.session.scalars(statement.returning(AuthSession.id)):
+        disconnect_credential(session_id, VENDOR_NAMESPACE)
 
 
 def find_active_session(session_id: UUID) -> AuthSession | None:

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from hashlib import sha256
 from uuid import UUID
 
@@ -5,7 +6,9 @@ from sqlalchemy import select
 
 from nowtleft.clock import get_now
 from nowtleft.database import db
+from nowtleft.errors import NotFoundError
 from nowtleft.platform_keys.models import PlatformKey, Scope
+from nowtleft.realtime.events import PLATFORM_NAMESPACE, disconnect_credential
 
 IS_ACTIVE = PlatformKey.revoked_at.is_(None)
 
@@ -21,6 +24,19 @@ def create_platform_key(name: str, secret: str, scopes: list[Scope]) -> Platform
     )
     db.session.add(key)
     db.session.flush()
+    return key
+
+
+def list_platform_keys() -> Sequence[PlatformKey]:
+    return db.session.scalars(select(PlatformKey).order_by(PlatformKey.created_at)).all()
+
+
+def revoke_platform_key(key_id: UUID) -> PlatformKey:
+    key = db.session.get(PlatformKey, key_id)
+    if key is None:
+        raise NotFoundError("platform key")
+    key.revoked_at = key.revoked_at or get_now()
+    disconnect_credential(key.id, PLATFORM_NAMESPACE)
     return key
 
 

@@ -10,6 +10,8 @@ from sqlalchemy import select
 from nowtleft import clock
 from nowtleft.api.schemas import ResponseSchema
 from nowtleft.database import db
+from nowtleft.services import get_services
+from nowtleft.system.releases import Release
 
 blueprint = Blueprint("system", __name__)
 
@@ -25,6 +27,23 @@ class ClockSchema(ResponseSchema):
     day_end = fields.AwareDateTime()
     latest_window_end = fields.AwareDateTime()
     utc_offset_minutes = fields.Integer()
+
+
+class ReleaseSchema(ResponseSchema):
+    latest_version = fields.String()
+    store_url = fields.String()
+
+
+class VersionSchema(ResponseSchema):
+    ios = fields.Nested(ReleaseSchema)
+    android = fields.Nested(ReleaseSchema)
+
+
+@blueprint.get("/version")
+@blueprint.response(200, VersionSchema)
+def get_version() -> dict[str, Release]:
+    """Get the app's newest version and store page on each platform"""
+    return get_services().get_releases()
 
 
 @blueprint.get("/health")

@@ -1,10 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from nowtleft.database import Model
 from nowtleft.vendors.cities import CityName
+
+REVIEWED_ATTRIBUTES = ("address", "postcode", "city", "hygiene_rating", "hygiene_register_id")
 
 
 class VerificationStatus(StrEnum):
@@ -23,6 +27,24 @@ class PayoutStatus(StrEnum):
 class ListingBlocker(StrEnum):
     VERIFICATION_REQUIRED = "verification_required"
     PAYOUT_REQUIRED = "payout_required"
+
+
+class PendingChange(Model):
+    """An approved vendor's new REVIEWED_ATTRIBUTES. Approval moves them to the vendor."""
+
+    __tablename__ = "pending_changes"
+
+    vendor_id: Mapped[UUID] = mapped_column(ForeignKey("vendors.id"), unique=True)
+    address: Mapped[str]
+    postcode: Mapped[str]
+    city: Mapped[CityName]
+    hygiene_rating: Mapped[int]
+    hygiene_register_id: Mapped[str]
+    rejection_reason: Mapped[str | None]
+
+    @property
+    def status(self) -> VerificationStatus:
+        return VerificationStatus.REJECTED if self.rejection_reason else VerificationStatus.PENDING
 
 
 class Vendor(Model):
@@ -47,9 +69,14 @@ class Vendor(Model):
     )
     rejection_reason: Mapped[str | None]
     submitted_at: Mapped[datetime | None]
+    submission_key: Mapped[str | None]
     reviewed_at: Mapped[datetime | None]
     payout_account_id: Mapped[str | None] = mapped_column(unique=True)
     payout_status: Mapped[PayoutStatus] = mapped_column(default=PayoutStatus.NONE)
+    has_activated_payouts: Mapped[bool] = mapped_column(default=False)
+    payout_account_version: Mapped[int] = mapped_column(default=0)
+    bank_details_version: Mapped[int] = mapped_column(default=0)
+    payout_link_created_at: Mapped[datetime | None]
     notify_new_orders: Mapped[bool] = mapped_column(default=True)
     notify_arrivals: Mapped[bool] = mapped_column(default=True)
     notify_messages: Mapped[bool] = mapped_column(default=True)
@@ -57,6 +84,10 @@ class Vendor(Model):
     notify_unseen_by_email: Mapped[bool] = mapped_column(default=True)
     notify_statements_by_email: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+    """A deleted vendor keeps its row, without personal data, as the owner of its tax records."""
+
+    pending_change: Mapped[PendingChange | None] = relationship(cascade="all, delete-orphan")
 
     @property
     def has_password(self) -> bool:

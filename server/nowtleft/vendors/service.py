@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from nowtleft.database import db
+from nowtleft.errors import UnauthenticatedError
 from nowtleft.realtime.events import publish_to_vendor
 from nowtleft.vendors.models import Vendor
 from nowtleft.vendors.schemas import VendorSchema
@@ -36,6 +37,14 @@ def lock_vendor(vendor_id: UUID) -> Vendor:
     return db.session.get_one(
         Vendor, vendor_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+def lock_existing_vendor(vendor_id: UUID) -> Vendor:
+    """Lock the vendor for its own request, which a concurrent deletion may have overtaken."""
+    vendor = lock_vendor(vendor_id)
+    if vendor.deleted_at:
+        raise UnauthenticatedError
+    return vendor
 
 
 def publish_vendor_update(vendor: Vendor) -> None:

@@ -1,7 +1,7 @@
+"""Signals for the packages that depend on vendors. Receivers run inside the transaction."""
+
 from blinker import Signal
 
-vendor_changed = Signal()
-"""Sent inside the transaction when a vendor's public details, coordinates or status change.
-
-The sender is the Vendor, whose row is locked.
-"""
+vendor_changed = Signal(
+    "Sent with the locked Vendor after its public details, coordinates or status change."
+)

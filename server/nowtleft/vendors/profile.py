@@ -1,0 +1,43 @@
+"""Profile edits. An approved vendor's address and hygiene details change only after a review."""
+
+from typing import Any
+
+from nowtleft.clock import get_now
+from nowtleft.errors import ConflictError
+from nowtleft.vendors.cities import parse_postcode
+from nowtleft.vendors.models import REVIEWED_ATTRIBUTES, PendingChange, Vendor, VerificationStatus
+from nowtleft.vendors.service import update_vendor
+
+
+def get_reviewed_values(source: Vendor | PendingChange) -> dict[str, Any]:
+    return {name: getattr(source, name) for name in REVIEWED_ATTRIBUTES}
+
+
+def update_profile(vendor: Vendor, values: dict[str, Any]) -> None:
+    """Apply values to a locked vendor, holding those of REVIEWED_ATTRIBUTES for review."""
+    reviewed_values = {name: values[name] for name in REVIEWED_ATTRIBUTES if name in values}
+    other_values = {name: values[name] for name in values.keys() - reviewed_values.keys()}
+    if vendor.verification_status == VerificationStatus.APPROVED:
+        if reviewed_values:
+            request_change(vendor, reviewed_values)
+    elif any(getattr(vendor, name) != value for name, value in reviewed_values.items()):
+        raise ConflictError(
+            "submission_required",
+            "To change your address or hygiene details, send them in with your kitchen photos.",
+        )
+    update_vendor(vendor, **other_values)
+
+
+def request_change(vendor: Vendor, reviewed_values: dict[str, Any]) -> None:
+    """Merge reviewed_values into the pending change. The approved values withdraw it."""
+    values = get_reviewed_values(vendor.pending_change or vendor) | reviewed_values
+    values["postcode"] = parse_postcode(values["postcode"], values["city"])
+    if values == get_reviewed_values(vendor):
+        vendor.pending_change = None
+        return
+    change = vendor.pending_change or PendingChange()
+    for name, value in values.items():
+        setattr(change, name, value)
+    change.rejection_reason = None
+    vendor.pending_change = change
+    vendor.submitted_at = get_now()
