@@ -1,4 +1,6 @@
+import { useActionReplay } from '@features/actionQueue/hooks/useActionQueue';
 import { useTokenRenewal } from '@features/auth/hooks/useTokenRenewal';
+import { useOrderSync } from '@features/orders/hooks/useOrderSync';
 
 /**
  * Mounted once while signed in, above every private screen. Features add their
@@ -6,6 +8,8 @@ import { useTokenRenewal } from '@features/auth/hooks/useTokenRenewal';
  */
 export function SignedInEffects() {
   useTokenRenewal();
+  useOrderSync();
+  useActionReplay();
 
   return null;
 }

@@ -1,4 +1,5 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import { RefusedActionBanner } from '@features/actionQueue/components/RefusedActionBanner';
 import { OfflineBanner } from './OfflineBanner';
 
 interface StatusBannersProps {
@@ -11,6 +12,7 @@ export function StatusBanners({ bannerStyle }: StatusBannersProps) {
   return (
     <>
       <OfflineBanner style={bannerStyle} />
+      <RefusedActionBanner style={bannerStyle} />
     </>
   );
 }

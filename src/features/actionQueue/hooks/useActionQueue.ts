@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useConnectionStatus } from '@api/connectionStatus';
+import { useQueueStore } from '../queueStore';
+import type { QueuedAction, RefusedAction } from '../queueStore';
+import { startReplay, useReplayStore } from '../replay';
+
+/** Sends queued actions while mounted. Call it once while signed in. */
+export function useActionReplay(): void {
+  useEffect(startReplay, []);
+}
+
+export function usePendingActions(): QueuedAction[] {
+  return useQueueStore(state => state.pendingActions);
+}
+
+export function useRefusedActions(): RefusedAction[] {
+  return useQueueStore(state => state.refusedActions);
+}
+
+/** True when a pending action has to wait, rather than being on its way. */
+export function useIsQueueDelayed(): boolean {
+  const hasFailed = useReplayStore(state => state.failureCount > 0);
+  return useConnectionStatus() !== 'connected' || hasFailed;
+}

@@ -1,0 +1,6 @@
+import { isOrderOpen } from '../orderStatus';
+import { useOrders } from './useOrders';
+
+export function useIsTakingOrders(): boolean {
+  return useOrders()?.some(isOrderOpen) ?? false;
+}

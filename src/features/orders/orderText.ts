@@ -1,0 +1,16 @@
+import type { Order } from '@api/endpoints/orders';
+
+/** "2 × Katsu curry" */
+export function formatOrderItems(order: Order): string {
+  return `${order.quantity} × ${order.dishName}`;
+}
+
+/** "Customer S" */
+export function formatCustomer(order: Order): string {
+  return `Customer ${order.customerInitial}`;
+}
+
+/** "2 × Katsu curry for Customer S" */
+export function formatOrderLabel(order: Order): string {
+  return `${formatOrderItems(order)} for ${formatCustomer(order)}`;
+}
