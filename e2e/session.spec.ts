@@ -18,16 +18,10 @@ test('opens signed in after a restart with no network', async ({
   phone,
   vendor,
 }) => {
-  await page.waitForFunction(
-    email =>
-      Object.values(localStorage).some(
-        value => value.includes(email) && value.includes('offsetMs'),
-      ),
-    vendor.email,
-  );
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
   await phone.goOffline();
 
-  await page.reload();
+  await phone.restart();
   await page.getByRole('tab', { name: 'More' }).click();
 
   await expect(page.getByText(vendor.email)).toBeVisible();

@@ -72,7 +72,7 @@ function prepareDatabase() {
   );
   if (status !== 0) {
     throw new Error(
-      'Preparing the database failed. README.md says how to set DATABASE_URL.',
+      'Preparing the database failed. README.md says how to set DATABASE_URL, and docs/development.md how to reset the database.',
     );
   }
 }
