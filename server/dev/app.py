@@ -28,6 +28,7 @@ def create_development_app() -> Flask:
         send_task=send_or_run_task,
     )
     app = create_app(config, services)
+    app.config.update(SEND_FILE_MAX_AGE_DEFAULT=None)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     return app

@@ -14,6 +14,7 @@ PAYOUT_PROVIDER_PATH = "/dev/payout-provider"
 class DevelopmentConfig(Config):
     secret_key: SecretStr = SecretStr("development-secret-key-never-used-in-production")
     public_url: str = "http://localhost:8000"
+    checkout_url: str = "/dev/checkout"
     cors_origins: Annotated[list[str], NoDecode] = ["*"]  # noqa: RUF012
     database_url: str = "postgresql://localhost/nowtleft_development"
     database_pool_size: int = 5

@@ -19,8 +19,11 @@ from nowtleft.dishes import routes as dish_routes
 from nowtleft.jobs import init_celery
 from nowtleft.listings import routes as listing_routes
 from nowtleft.listings import tasks as listing_tasks  # noqa: F401
+from nowtleft.live_sessions import page as live_page
 from nowtleft.live_sessions import routes as live_session_routes
 from nowtleft.mail.smtp import init_mail
+from nowtleft.marketplace import feed as marketplace_feed
+from nowtleft.marketplace import routes as marketplace_routes
 from nowtleft.openapi import init_api
 from nowtleft.orders import dish_edits as order_dish_edits  # noqa: F401
 from nowtleft.orders import platform_routes as platform_order_routes
@@ -49,6 +52,7 @@ BLUEPRINTS = [
     live_session_routes.blueprint,
     order_routes.blueprint,
     payout_routes.blueprint,
+    marketplace_routes.blueprint,
     photo_routes.blueprint,
     platform_order_routes.blueprint,
     system_routes.blueprint,
@@ -59,6 +63,7 @@ BLUEPRINTS = [
 SOCKET_MODULES = [
     auth_sockets,
     chat_sockets,
+    marketplace_feed,
     platform_sockets,
 ]
 
@@ -75,6 +80,7 @@ def create_app(config: Config, services: Services) -> Flask:
     init_jwt(app)
     init_rate_limits(app, config)
     init_api(app, BLUEPRINTS)
+    app.register_blueprint(live_page.blueprint)
     init_error_handlers(app)
     app.cli.add_command(platform_key_commands)
     app.cli.add_command(vendor_commands)

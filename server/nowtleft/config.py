@@ -23,6 +23,7 @@ class Config(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
+    checkout_url: str
     cors_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: int = 0
 

@@ -14,6 +14,7 @@ from nowtleft.chat.schemas import (
 from nowtleft.dishes.schemas import DishSchema
 from nowtleft.listings.schemas import ListingSchema
 from nowtleft.live_sessions.schemas import LiveSessionSchema
+from nowtleft.marketplace.schemas import MarketplaceClientEventsSchema, MarketplaceEventsSchema
 from nowtleft.orders.schemas import OrderSchema, PlatformOrderSchema
 from nowtleft.vendors.schemas import VendorSchema
 
@@ -53,6 +54,8 @@ class PlatformEventsSchema(ResponseSchema):
 
 SOCKET_SCHEMAS: list[type[Schema]] = [
     VendorEventsSchema,
+    MarketplaceEventsSchema,
+    MarketplaceClientEventsSchema,
     VendorClientEventsSchema,
     PlatformEventsSchema,
 ]

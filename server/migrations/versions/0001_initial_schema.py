@@ -113,6 +113,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_vendors_email")),
         sa.UniqueConstraint("payout_account_id", name=op.f("uq_vendors_payout_account_id")),
     )
+    op.create_index(
+        "ix_vendors_position",
+        "vendors",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -648,6 +655,7 @@ def downgrade() -> None:
     op.drop_table("dishes")
     op.drop_index(op.f("ix_auth_sessions_vendor_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index("ix_vendors_position", table_name="vendors", postgresql_using="gist")
     op.drop_table("vendors")
     op.drop_table("platform_keys")
     op.drop_table("outgoing_emails")

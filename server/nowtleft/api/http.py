@@ -6,6 +6,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from nowtleft.config import Config
 
+STATIC_FILE_MAX_AGE_SECONDS = 3600
+
 MAXIMUM_BODY_BYTES = 256 * 1024
 """A route that takes photos raises this for its own request."""
 
@@ -21,6 +23,7 @@ def add_response_headers(response: Response) -> Response:
 
 def init_http(app: Flask, config: Config) -> None:
     app.config["MAX_CONTENT_LENGTH"] = MAXIMUM_BODY_BYTES
+    app.config["SEND_FILE_MAX_AGE_DEFAULT"] = STATIC_FILE_MAX_AGE_SECONDS
     app.after_request(add_response_headers)
     CORS(app, origins=config.cors_origins, expose_headers=["ETag"], max_age=3600)
     proxy_count = config.trusted_proxy_count

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from nowtleft.database import Model
+from nowtleft.geography import Coordinates
 from nowtleft.vendors.cities import CityName
 
 REVIEWED_ATTRIBUTES = ("address", "postcode", "city", "hygiene_rating", "hygiene_register_id")
@@ -90,6 +91,10 @@ class Vendor(Model):
     pending_change: Mapped[PendingChange | None] = relationship(cascade="all, delete-orphan")
 
     @property
+    def coordinates(self) -> Coordinates | None:
+        return None if self.lat is None or self.lng is None else Coordinates(self.lat, self.lng)
+
+    @property
     def has_password(self) -> bool:
         return self.password_hash is not None
 
@@ -101,3 +106,8 @@ class Vendor(Model):
         if self.payout_status != PayoutStatus.ACTIVE:
             return ListingBlocker.PAYOUT_REQUIRED
         return None
+
+
+VENDOR_POSITION = func.point(Vendor.lng, Vendor.lat)
+
+Index("ix_vendors_position", VENDOR_POSITION, postgresql_using="gist")

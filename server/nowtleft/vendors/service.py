@@ -53,9 +53,10 @@ def publish_vendor_update(vendor: Vendor) -> None:
 
 def update_vendor(vendor: Vendor, **values: Any) -> None:
     """Set attributes of a locked vendor, and notify its phones and the higher packages."""
+    previous_coordinates = vendor.coordinates
     changed_names = {name for name, value in values.items() if getattr(vendor, name) != value}
     for name in changed_names:
         setattr(vendor, name, values[name])
     if changed_names & MARKETPLACE_ATTRIBUTES:
-        vendor_changed.send(vendor)
+        vendor_changed.send(vendor, previous_coordinates=previous_coordinates)
     publish_vendor_update(vendor)

@@ -3,5 +3,6 @@
 from blinker import Signal
 
 vendor_changed = Signal(
-    "Sent with the locked Vendor after its public details, coordinates or status change."
+    "Sent with the locked Vendor after its public details, coordinates or status change. "
+    "previous_coordinates is its position before the change."
 )
