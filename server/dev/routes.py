@@ -3,10 +3,11 @@
 from typing import Any
 
 from flask_smorest import Blueprint
-from marshmallow import fields
+from marshmallow import fields, validate
 
 from dev.clock import set_clock
 from dev.inbox import list_inbox
+from dev.releases import set_latest_version
 from dev.tasks import run_periodic_jobs
 from dev.vendors import create_trading_vendor
 from nowtleft.api.fields import EmailAddress, Latitude, Longitude, Text, Timestamp
@@ -14,6 +15,7 @@ from nowtleft.api.schemas import RequestSchema
 from nowtleft.auth.schemas import AuthenticationSchema
 from nowtleft.auth.sessions import Authentication, start_session
 from nowtleft.clock import get_now
+from nowtleft.config import APP_VERSION_PATTERN
 from nowtleft.database import transaction
 from nowtleft.vendors.cities import CityName
 from nowtleft.vendors.models import PayoutStatus, VerificationStatus
@@ -40,6 +42,15 @@ class ClockRequestSchema(RequestSchema):
     now = Timestamp(required=True, allow_none=True)
 
 
+class VersionRequestSchema(RequestSchema):
+    latest_version = Text(
+        max_length=20,
+        required=True,
+        allow_none=True,
+        validate=validate.Regexp(APP_VERSION_PATTERN, error="Enter a version like 1.10.0."),
+    )
+
+
 @blueprint.post("/vendors")
 @blueprint.arguments(VendorRequestSchema)
 @blueprint.response(201, AuthenticationSchema)
@@ -64,4 +75,11 @@ def update_clock(body: dict[str, Any]) -> dict[str, str]:
 @blueprint.post("/jobs/run")
 def run_jobs() -> dict[str, str]:
     run_periodic_jobs()
+    return {"status": "ok"}
+
+
+@blueprint.post("/version")
+@blueprint.arguments(VersionRequestSchema)
+def update_version(body: dict[str, Any]) -> dict[str, str]:
+    set_latest_version(body["latest_version"])
     return {"status": "ok"}

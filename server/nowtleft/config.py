@@ -7,7 +7,9 @@ from flask import current_app
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
-AppVersion = Annotated[str, Field(pattern=r"^[0-9]+(\.[0-9]+)*$")]
+APP_VERSION_PATTERN = r"^[0-9]+(\.[0-9]+)*$"
+
+AppVersion = Annotated[str, Field(pattern=APP_VERSION_PATTERN)]
 
 
 class RefundPolicy(StrEnum):

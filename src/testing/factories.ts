@@ -6,6 +6,8 @@ export function createVendor(overrides: Partial<Vendor> = {}): Vendor {
     id: 'vendor-1',
     email: 'chef@example.com',
     hasPassword: true,
+    hasActivatedPayouts: true,
+    pendingChange: null,
     businessName: 'Kirkgate Kitchen',
     phone: '+441134960000',
     address: '12 Kirkgate',

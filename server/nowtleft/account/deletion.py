@@ -6,6 +6,7 @@ from nowtleft.account.deletion_blockers import check_deletion
 from nowtleft.auth.models import EmailCode
 from nowtleft.auth.reauthentication import IdentityProof
 from nowtleft.auth.sessions import revoke_sessions
+from nowtleft.chat.service import erase_vendor_chats
 from nowtleft.clock import get_now
 from nowtleft.database import db
 from nowtleft.dishes.models import Dish
@@ -13,7 +14,7 @@ from nowtleft.errors import ConflictError
 from nowtleft.listings.lifecycle import end_listing, lock_unended_listings
 from nowtleft.listings.models import Listing
 from nowtleft.mail.models import OutgoingEmail
-from nowtleft.orders.models import Order
+from nowtleft.orders.models import Order, OrderStatus
 from nowtleft.photos.storage import PhotoKind, delete_photo
 from nowtleft.vendors.models import PayoutStatus, Vendor, VerificationStatus
 from nowtleft.verification.photos import replace_photos
@@ -31,6 +32,7 @@ def delete_account(vendor: Vendor, proof: IdentityProof) -> None:
         .with_for_update(key_share=True)
     ).all()
     listings = lock_unended_listings(Listing.vendor_id == vendor.id)
+    lock_unpaid_no_shows(vendor)
     if blockers := check_deletion(vendor.id).blockers:
         raise ConflictError(blockers[0].code, blockers[0].message)
 
@@ -40,9 +42,20 @@ def delete_account(vendor: Vendor, proof: IdentityProof) -> None:
     for dish in dishes:
         erase_dish(dish)
     erase_trading_text(vendor)
+    erase_vendor_chats(vendor.id)
     replace_photos(vendor.id, kept_ids=[], new_ids=[])
     erase_contact_data(vendor)
     erase_profile(vendor)
+
+
+def lock_unpaid_no_shows(vendor: Vendor) -> None:
+    """A late replay or rider pickup could otherwise make one payable after the check."""
+    db.session.execute(
+        select(Order.id)
+        .filter_by(vendor_id=vendor.id, status=OrderStatus.NO_SHOW, payable_at=None)
+        .order_by(Order.id)
+        .with_for_update(key_share=True)
+    )
 
 
 def erase_dish(dish: Dish) -> None:
@@ -58,11 +71,14 @@ def erase_trading_text(vendor: Vendor) -> None:
     """Erase what people typed on listings and orders. An order's dish name is a tax record."""
     db.session.execute(update(Listing).where(Listing.vendor_id == vendor.id).values(description=""))
     db.session.execute(
-        update(Order).where(Order.vendor_id == vendor.id).values(customer_initial="")
+        update(Order)
+        .where(Order.vendor_id == vendor.id)
+        .values(customer_initial="", rider_id=None, cancel_reason=None)
     )
 
 
 def erase_contact_data(vendor: Vendor) -> None:
+    """Device tokens are deleted with their sessions."""
     revoke_sessions(vendor)
     db.session.execute(delete(EmailCode).where(EmailCode.email == vendor.email))
     db.session.execute(delete(OutgoingEmail).where(OutgoingEmail.recipient == vendor.email))

@@ -17,7 +17,7 @@ from nowtleft.mail.models import OutgoingEmail
 from nowtleft.services import get_services
 
 SMTP_TIME_LIMIT_SECONDS = 20
-"""Flask-Mail sets no socket timeout, so the task's time limit bounds each attempt."""
+"""Bounds a whole attempt, which the socket timeout does not."""
 
 DEFAULT_EMAIL_LIFETIME = timedelta(days=3)
 FIRST_RETRY_DELAY = timedelta(seconds=30)

@@ -1,9 +1,26 @@
 """Mail delivery by SMTP."""
 
+import smtplib
+import ssl
+
 from flask import Flask, current_app
-from flask_mail import Mail, Message
+from flask_mail import Connection, Mail, Message
 
 from nowtleft.config import Config
+
+SOCKET_TIMEOUT_SECONDS = 10
+
+
+class VerifyingConnection(Connection):
+    """Flask-Mail's own connection accepts any certificate and has no timeout."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        host = smtplib.SMTP(self.mail.server, self.mail.port, timeout=SOCKET_TIMEOUT_SECONDS)
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
 
 
 def init_mail(app: Flask, config: Config) -> None:
@@ -19,4 +36,5 @@ def init_mail(app: Flask, config: Config) -> None:
 
 
 def send_by_smtp(message: Message) -> None:
-    current_app.extensions["mail"].send(message)
+    with VerifyingConnection(current_app.extensions["mail"]) as connection:
+        connection.send(message)

@@ -2,7 +2,7 @@ from collections.abc import Callable
 from functools import wraps
 from typing import ParamSpec, TypeVar
 
-from nowtleft.database import db
+from nowtleft.database import release_connection
 from nowtleft.photos.processing import allow_photo_upload
 
 Parameters = ParamSpec("Parameters")
@@ -21,7 +21,7 @@ def accept_photos(
         @wraps(view)
         def receive_upload(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
             allow_photo_upload(photo_count)
-            db.session.commit()
+            release_connection()
             return view(*args, **kwargs)
 
         return receive_upload

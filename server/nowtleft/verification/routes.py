@@ -7,10 +7,10 @@ from flask_smorest import Blueprint
 from nowtleft.api.idempotency import IdempotencyHeaderSchema
 from nowtleft.api.pagination import Page, PageQuerySchema
 from nowtleft.auth.guards import get_current_vendor, vendor_required
-from nowtleft.database import release_connection, transaction
-from nowtleft.photos.processing import allow_photo_upload
+from nowtleft.database import transaction
 from nowtleft.photos.routes import JPEG_SCHEMA
 from nowtleft.photos.storage import PhotoKind, create_photo_response
+from nowtleft.photos.uploads import accept_photos
 from nowtleft.platform_keys.guards import platform_key_required
 from nowtleft.platform_keys.models import Scope
 from nowtleft.vendors.models import Vendor
@@ -28,13 +28,12 @@ blueprint = Blueprint("verification", __name__)
 
 @blueprint.post("/verification")
 @vendor_required
+@accept_photos(submission.MAXIMUM_PHOTO_COUNT)
 @blueprint.doc(requestBody=SUBMISSION_BODY)
 @blueprint.arguments(IdempotencyHeaderSchema, location="headers")
 @blueprint.response(200, VendorSchema)
 def submit_verification(headers: dict[str, Any]) -> Vendor:
     """Submit or resubmit the business for review, with 3 to 10 photos in all"""
-    release_connection()
-    allow_photo_upload(submission.MAXIMUM_PHOTO_COUNT)
     parsed_submission = submission.parse_submission(request.form, request.files.getlist("photos"))
     with transaction():
         return submission.submit_verification(

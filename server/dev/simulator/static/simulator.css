@@ -35,6 +35,12 @@ main > h2 { padding-top: 16px; }
 }
 
 .item { padding: 12px; border: 1px solid var(--border); border-radius: 16px; }
+.list.tall { max-height: 680px; }
+.item summary { cursor: pointer; list-style: none; }
+.item summary span { display: block; }
+.email { width: 100%; height: 460px; margin-top: 12px; border: 0; border-radius: 16px; }
+.thumbnails { --size: 88px; display: flex; flex-wrap: wrap; gap: 8px; line-height: 0; }
+.thumbnails:empty { display: none; }
 .code { font-size: 2rem; font-weight: 800; font-variant-numeric: tabular-nums; line-height: 1.2; }
 
 .button.small { min-height: 44px; padding-inline: 14px; font-size: 0.875rem; }

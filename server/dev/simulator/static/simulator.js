@@ -3,6 +3,8 @@ import { io } from './socket.io.js';
 
 const PLATFORM_KEY = document.querySelector('[name=platform-key]').content;
 
+const POLL_INTERVAL_MS = 2000;
+
 const sockets = new Map();
 
 /** Carries `order:placed`, `clock:changed` and `jobs:finished` between panels. */
@@ -71,6 +73,39 @@ export function cloneTemplate(root, name, texts = {}) {
   const element = template.content.firstElementChild.cloneNode(true);
   setFields(element, texts);
   return element;
+}
+
+/**
+ * Keeps the `.list` of `root` in step with the items at `path`, and returns a
+ * function that refreshes it now. An item whose key is unchanged stays in place,
+ * so that it keeps its focus and what was typed into it.
+ */
+export function pollList(root, { path, getKey, renderItem }) {
+  const list = root.querySelector('.list');
+  let elements = new Map();
+
+  async function refreshList() {
+    const { items } = await callApi('GET', path);
+    elements = new Map(
+      items.map(item => [
+        getKey(item),
+        elements.get(getKey(item)) ?? renderItem(item),
+      ]),
+    );
+    const current = [...elements.values()];
+    [...list.children]
+      .filter(element => !current.includes(element))
+      .forEach(element => element.remove());
+    current.forEach((element, index) => {
+      if (list.children[index] !== element) {
+        list.insertBefore(element, list.children[index] ?? null);
+      }
+    });
+  }
+
+  refreshList();
+  setInterval(refreshList, POLL_INTERVAL_MS);
+  return refreshList;
 }
 
 export function readForm(form) {
