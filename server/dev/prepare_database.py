@@ -6,7 +6,7 @@ from flask_migrate import upgrade
 from dev.app import create_development_app
 from dev.config import PLATFORM_KEY_SECRET
 from dev.databases import create_database, drop_database
-from dev.seed.kitchens import seed_kitchens
+from dev.seed.sample_data import seed_sample_data
 from nowtleft.config import get_config
 from nowtleft.database import transaction
 from nowtleft.platform_keys.models import Scope
@@ -26,8 +26,8 @@ def prepare_database(reset: bool, seed: bool) -> None:
         with transaction():
             if find_active_key(PLATFORM_KEY_SECRET) is None:
                 create_platform_key("Development", PLATFORM_KEY_SECRET, list(Scope))
-            if seed:
-                seed_kitchens()
+        if seed:
+            seed_sample_data()
 
 
 if __name__ == "__main__":
