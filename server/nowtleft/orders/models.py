@@ -187,6 +187,7 @@ class Order(Model):
         mapped_column("last_message_sender_role", nullable=True),
         mapped_column("last_message_body", nullable=True),
         mapped_column("last_message_sent_at", nullable=True),
+        return_none_on=lambda message_id, *_: message_id is None,
     )
 
     dish: Mapped[Dish] = relationship()
