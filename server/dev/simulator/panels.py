@@ -25,6 +25,7 @@ PANELS = [
     Panel("reviewer", "Reviewer", "Approve or reject a kitchen's details.", Section.BACK_OFFICE),
     Panel("inbox", "Inbox", "Every email that the server has sent.", Section.BACK_OFFICE),
     Panel("payouts", "Payouts", "Decide what the payout provider does.", Section.BACK_OFFICE),
+    Panel("nearby", "Nearby customer", "Listings within 5 km, as they are posted.", Section.ORDERS),
     Panel("clock", "Clock", "Move the business clock. It then runs on.", Section.SYSTEM),
     Panel("jobs", "Jobs", "Run every periodic job now instead of waiting.", Section.SYSTEM),
     Panel("version", "App version", "Publish a version for the update notice.", Section.SYSTEM),

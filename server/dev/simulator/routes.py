@@ -24,6 +24,11 @@ def show_simulator() -> str:
     return render_template("simulator/index.html", sections=Section, panels=PANELS)
 
 
+@blueprint.get("/checkout")
+def show_checkout() -> str:
+    return render_template("simulator/checkout.html")
+
+
 @blueprint.get("/static/socket.io.js")
 def get_socket_client() -> Response:
     return send_from_directory(SOCKET_CLIENT_DIRECTORY, "socket.io.esm.min.js")

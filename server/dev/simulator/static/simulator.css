@@ -65,3 +65,9 @@ form.row { align-items: end; }
 
 [data-result] { padding: 10px 14px; border-radius: 16px; font-weight: 600; }
 [data-result]:empty { display: none; }
+
+dialog { width: min(420px, 100vw - 40px); margin: auto; border: 0; color: inherit; }
+dialog:not([open]) { display: none; }
+dialog::backdrop { background: rgb(4 16 11 / 55%); }
+.receipt { padding: 20px; border-radius: 16px; text-align: center; }
+.receipt .code { font-size: 3rem; letter-spacing: 0.12em; }

@@ -46,7 +46,7 @@ export function connectSocket(namespace) {
 export function handleAction(root, action) {
   return async event => {
     event?.preventDefault?.();
-    const result = root.querySelector('[data-result]');
+    const result = root.querySelector(':scope > [data-result]');
     const button = event?.submitter ?? event?.target?.closest?.('button');
     button?.toggleAttribute('disabled', true);
     try {
