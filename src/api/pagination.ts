@@ -1,6 +1,8 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
+export const MAX_PAGE_SIZE = 100;
+
 interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

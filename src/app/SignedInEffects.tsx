@@ -1,5 +1,7 @@
 import { useActionReplay } from '@features/actionQueue/hooks/useActionQueue';
 import { useTokenRenewal } from '@features/auth/hooks/useTokenRenewal';
+import { useDishSync } from '@features/dishes/hooks/useDishes';
+import { useListingSync } from '@features/listings/hooks/useListings';
 import { useOrderSync } from '@features/orders/hooks/useOrderSync';
 
 /**
@@ -8,6 +10,8 @@ import { useOrderSync } from '@features/orders/hooks/useOrderSync';
  */
 export function SignedInEffects() {
   useTokenRenewal();
+  useDishSync();
+  useListingSync();
   useOrderSync();
   useActionReplay();
 

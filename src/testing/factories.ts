@@ -1,4 +1,6 @@
 import type { Clock } from '@api/endpoints/clock';
+import type { Dish } from '@api/endpoints/dishes';
+import type { Listing } from '@api/endpoints/listings';
 import type { Vendor } from '@api/endpoints/vendor';
 
 export function createVendor(overrides: Partial<Vendor> = {}): Vendor {
@@ -32,6 +34,58 @@ export function createVendor(overrides: Partial<Vendor> = {}): Vendor {
     notifyUnseenByEmail: true,
     notifyStatementsByEmail: true,
     createdAt: '2026-12-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
+const KATSU_CURRY: Listing['dish'] = {
+  id: 'dish-1',
+  name: 'Katsu curry',
+  category: 'main',
+  photoUrl: null,
+  dietaryTags: [],
+  allergens: ['gluten'],
+};
+
+export function createDish(overrides: Partial<Dish> = {}): Dish {
+  return {
+    ...KATSU_CURRY,
+    vendorId: 'vendor-1',
+    menuPricePence: 900,
+    defaultDescription: '',
+    co2PerPortionKg: 1.3,
+    customCo2PerPortionKg: null,
+    archived: false,
+    listingCount: 0,
+    lastQuantity: null,
+    lastPricePence: null,
+    lastFulfilment: null,
+    lastDurationMinutes: null,
+    version: 1,
+    createdAt: '2026-12-03T10:00:00Z',
+    ...overrides,
+  };
+}
+
+export function createListing(overrides: Partial<Listing> = {}): Listing {
+  return {
+    id: 'listing-1',
+    vendorId: 'vendor-1',
+    dishId: KATSU_CURRY.id,
+    dish: KATSU_CURRY,
+    menuPricePence: 900,
+    pricePence: 450,
+    quantity: 5,
+    soldCount: 0,
+    availableCount: 5,
+    windowStart: '2027-01-10T20:00:00Z',
+    windowEnd: '2027-01-10T21:00:00Z',
+    fulfilment: 'both',
+    description: '',
+    status: 'live',
+    liveModeFeatured: false,
+    version: 1,
+    createdAt: '2027-01-10T20:00:00Z',
     ...overrides,
   };
 }

@@ -1,0 +1,84 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type {
+  UseInfiniteQueryResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
+import { fetchDayListings, fetchPastListings } from '@api/endpoints/listings';
+import type { Listing } from '@api/endpoints/listings';
+import { createPagedListOptions, fetchAllPages } from '@api/pagination';
+import { queryClient } from '@api/queryClient';
+import { useClock, useNow } from '@api/serverClock';
+import { useSocketEvent } from '@api/socket';
+import {
+  createVersionedListOptions,
+  upsertByVersion,
+} from '@api/versionedList';
+import { formatIsoDate, SECOND_MS } from '@utils/time';
+import { getListingStatus } from '../listingStatus';
+
+const POLL_INTERVAL_MS = 10 * SECOND_MS;
+export const STATUS_INTERVAL_MS = 5 * SECOND_MS;
+
+function sortNewestFirst(listings: Listing[]): Listing[] {
+  return [...listings].sort(
+    (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+      first.id.localeCompare(second.id),
+  );
+}
+
+function createDayOptions(date: string) {
+  return createVersionedListOptions(['listings', 'day', date], () =>
+    fetchAllPages(cursor => fetchDayListings(date, cursor)),
+  );
+}
+
+function useDayListings(date: string): UseQueryResult<Listing[]> {
+  return useQuery({ ...createDayOptions(date), select: sortNewestFirst });
+}
+
+export function cacheListing(listing: Listing): void {
+  const { queryKey } = createDayOptions(formatIsoDate(listing.windowEnd));
+  queryClient.setQueryData(queryKey, listings =>
+    upsertByVersion(listings, listing),
+  );
+}
+
+export function refetchListings(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['listings'] });
+}
+
+/** Today's listings of every status, newest first. */
+export function useTodayListings(): UseQueryResult<Listing[]> {
+  return useDayListings(useClock().today);
+}
+
+export function useYesterdayListings(): UseQueryResult<Listing[]> {
+  const yesterdayEnd = new Date(Date.parse(useClock().dayStart) - 1);
+  return useDayListings(formatIsoDate(yesterdayEnd));
+}
+
+export function usePastListings(): UseInfiniteQueryResult<Listing[]> {
+  return useInfiniteQuery(
+    createPagedListOptions(['listings', 'past'], fetchPastListings),
+  );
+}
+
+/** The listings that customers can order now. Empty until they have loaded. */
+export function useLiveListings(): Listing[] {
+  const now = useNow(STATUS_INTERVAL_MS);
+  const { data: listings = [] } = useTodayListings();
+  return listings.filter(listing => getListingStatus(listing, now) === 'live');
+}
+
+/** Applies socket events, and polls for lost ones while a listing is unended. */
+export function useListingSync(): void {
+  useQuery({
+    ...createDayOptions(useClock().today),
+    refetchInterval: ({ state }) =>
+      state.data?.some(listing => listing.status !== 'ended')
+        ? POLL_INTERVAL_MS
+        : false,
+  });
+  useSocketEvent('listing:update', cacheListing);
+}
