@@ -1,6 +1,7 @@
 """The /dev routes that tests and the simulator call. They are not in the OpenAPI document."""
 
 from typing import Any
+from uuid import UUID
 
 from flask_smorest import Blueprint
 from marshmallow import fields, validate
@@ -16,9 +17,10 @@ from nowtleft.auth.schemas import AuthenticationSchema
 from nowtleft.auth.sessions import Authentication, start_session
 from nowtleft.clock import get_now
 from nowtleft.config import APP_VERSION_PATTERN
-from nowtleft.database import transaction
+from nowtleft.database import db, transaction
 from nowtleft.vendors.cities import CityName
-from nowtleft.vendors.models import PayoutStatus, VerificationStatus
+from nowtleft.vendors.models import PayoutStatus, Vendor, VerificationStatus
+from nowtleft.vendors.schemas import VendorSchema
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
@@ -57,6 +59,12 @@ class VersionRequestSchema(RequestSchema):
 @transaction()
 def create_vendor(body: dict[str, Any]) -> Authentication:
     return start_session(create_trading_vendor(**body))
+
+
+@blueprint.get("/vendors/<uuid:vendor_id>")
+@blueprint.response(200, VendorSchema)
+def get_vendor(vendor_id: UUID) -> Vendor:
+    return db.get_or_404(Vendor, vendor_id)
 
 
 @blueprint.get("/mail")

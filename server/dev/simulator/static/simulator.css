@@ -71,3 +71,8 @@ dialog:not([open]) { display: none; }
 dialog::backdrop { background: rgb(4 16 11 / 55%); }
 .receipt { padding: 20px; border-radius: 16px; text-align: center; }
 .receipt .code { font-size: 3rem; letter-spacing: 0.12em; }
+
+.composer { align-items: end; }
+.message { align-self: start; max-width: 85%; padding-block: 8px; }
+.message.brand { align-self: end; border-color: transparent; }
+.message p { white-space: pre-wrap; }
