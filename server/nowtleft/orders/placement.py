@@ -1,4 +1,4 @@
-"""Places an order in three statements: lock the listing, insert the order, update the stock."""
+"""Places an order. Constraints detect a repeat or a used pickup code, so no query checks first."""
 
 import secrets
 from dataclasses import dataclass
