@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Store from 'lucide-react-native/icons/store';
+import Tag from 'lucide-react-native/icons/tag';
+import { ListingsScreen } from '@features/listings/screens/ListingsScreen';
 import { MoreScreen } from '@features/settings/screens/MoreScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -10,8 +12,20 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={props => <TabBar {...props} />}
+      tabBar={props => (
+        <TabBar
+          {...props}
+          onNewListingPress={() => props.navigation.navigate('NewListing')}
+        />
+      )}
     >
+      <Tab.Screen
+        name="Listings"
+        component={ListingsScreen}
+        options={{
+          tabBarIcon: ({ color, size }) => <Tag color={color} size={size} />,
+        }}
+      />
       <Tab.Screen
         name="More"
         component={MoreScreen}

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Dish } from '@api/endpoints/dishes';
+import type { DraftEdits } from '@features/listings/listingDraft';
 
 export type PublicRoutes = {
   Welcome: undefined;
@@ -7,11 +9,18 @@ export type PublicRoutes = {
 };
 
 export type TabRoutes = {
+  Listings: undefined;
   More: undefined;
 };
 
 export type PrivateRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewListing: { dishId?: string; edits?: DraftEdits } | undefined;
+  SameAsYesterday: undefined;
+  PastListings: undefined;
+  Dishes: undefined;
+  /** Edits `dish`, or adds one. With `isForListing`, New listing then selects it. */
+  DishForm: { dish?: Dish; name?: string; isForListing?: boolean };
 };
 
 export type PublicScreenProps<Name extends keyof PublicRoutes> =

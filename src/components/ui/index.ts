@@ -30,7 +30,7 @@ export { LightStatusBar } from './LightStatusBar';
 export { ListCard } from './ListCard';
 export { listContentStyle, ListGap } from './listLayout';
 export { ListRow } from './ListRow';
-export { type Option } from './option';
+export { createOptions, type Option } from './option';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
 export { PullToRefresh } from './PullToRefresh';

@@ -5,6 +5,7 @@ import { StatusBanners } from '@app/StatusBanners';
 import { ListCard, ListRow, ScrollScreen, TabHeader } from '@components/ui';
 import { SignOutSheet } from '@features/auth/components/SignOutSheet';
 import { useVendor } from '@features/auth/hooks/useVendor';
+import { DishesRow } from '@features/dishes/components/DishesRow';
 import { ProfileCard } from '../components/ProfileCard';
 
 export function MoreScreen() {
@@ -18,6 +19,9 @@ export function MoreScreen() {
     >
       <ProfileCard vendor={vendor} />
       <StatusBanners />
+      <ListCard>
+        <DishesRow />
+      </ListCard>
       <ListCard>
         <ListRow
           title="Sign out"

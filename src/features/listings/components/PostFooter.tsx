@@ -1,0 +1,91 @@
+import Moon from 'lucide-react-native/icons/moon';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useConnectionStatus } from '@api/connectionStatus';
+import { useClock, useNow } from '@api/serverClock';
+import { Banner, Button, Row, Text } from '@components/ui';
+import { calculateVendorNet, formatPence } from '@utils/money';
+import { formatCount } from '@utils/text';
+import { END_OF_DAY_MESSAGE, isEndOfDay } from '../collectionWindow';
+import { STATUS_INTERVAL_MS } from '../hooks/useListings';
+import { calculateMaxEarnings } from '../listingDraft';
+import type { ListingDraft } from '../listingDraft';
+
+const MAX_FONT_SCALE = 1.4;
+
+interface PostFooterProps {
+  drafts: ListingDraft[];
+  isPosting: boolean;
+  onPost(): void;
+}
+
+function Earnings({ drafts }: { drafts: ListingDraft[] }) {
+  const isSingle = drafts.length === 1;
+  const total = formatPence(
+    drafts.reduce((sum, draft) => sum + calculateMaxEarnings(draft), 0),
+  );
+  const portionCount = drafts.reduce((sum, draft) => sum + draft.quantity, 0);
+
+  return (
+    <Row wrap spaceBetween gap="xs">
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {'You earn '}
+        <Text
+          variant="h4"
+          weight="bold"
+          tone="brand"
+          tabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {isSingle
+            ? `${formatPence(calculateVendorNet(drafts[0].pricePence))} each`
+            : `up to ${total}`}
+        </Text>
+      </Text>
+      <Text tone="secondary" tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {isSingle ? `up to ${total}` : formatCount(portionCount, 'portion')}
+      </Text>
+    </Row>
+  );
+}
+
+function getPostLabel(drafts: ListingDraft[]): string {
+  if (drafts.length === 0) {
+    return 'Choose what to post';
+  }
+  return drafts.length === 1
+    ? `Post ${formatCount(drafts[0].quantity, 'portion')}`
+    : `Post ${formatCount(drafts.length, 'listing')}`;
+}
+
+export function PostFooter({ drafts, isPosting, onPost }: PostFooterProps) {
+  const isOffline = useConnectionStatus() === 'offline';
+  const isTooLate = isEndOfDay(useNow(STATUS_INTERVAL_MS), useClock());
+
+  function renderStatus() {
+    if (isOffline) {
+      return (
+        <Banner
+          icon={WifiOff}
+          title="Offline."
+          message="Posting needs a connection. Your draft stays here."
+        />
+      );
+    }
+    if (isTooLate) {
+      return <Banner icon={Moon} message={END_OF_DAY_MESSAGE} />;
+    }
+    return drafts.length > 0 && <Earnings drafts={drafts} />;
+  }
+
+  return (
+    <>
+      {renderStatus()}
+      <Button
+        label={getPostLabel(drafts)}
+        loading={isPosting}
+        disabled={isTooLate || drafts.length === 0}
+        onPress={onPost}
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import type { Listing } from '@api/endpoints/listings';
+import { getServerNow } from '@api/serverClock';
+import { spacing } from '@app/theme';
+import {
+  AppBar,
+  Button,
+  EmptyState,
+  listContentStyle,
+  ListGap,
+  PullToRefresh,
+  QueryBoundary,
+  Screen,
+  SectionHeader,
+  SkeletonList,
+} from '@components/ui';
+import { formatIsoDate, formatRelativeDate } from '@utils/time';
+import { EndedListingCard } from '../components/EndedListingCard';
+import { usePastListings } from '../hooks/useListings';
+
+interface PastListingRowProps {
+  listing: Listing;
+  previousListing: Listing | undefined;
+}
+
+function PastListingRow({ listing, previousListing }: PastListingRowProps) {
+  const isFirstOfDay =
+    !previousListing ||
+    formatIsoDate(previousListing.windowEnd) !==
+      formatIsoDate(listing.windowEnd);
+
+  return (
+    <>
+      {isFirstOfDay && (
+        <SectionHeader
+          title={formatRelativeDate(listing.windowEnd, getServerNow())}
+          style={styles.day}
+        />
+      )}
+      <EndedListingCard listing={listing} />
+    </>
+  );
+}
+
+export function PastListingsScreen() {
+  const query = usePastListings();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <Screen header={<AppBar title="Past listings" />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<SkeletonList hasAction style={listContentStyle} />}
+        errorTitle="We couldn't load your past listings"
+      >
+        {listings =>
+          listings.length === 0 ? (
+            <EmptyState
+              art="hourglass"
+              title="No past listings yet"
+              message="What you post today shows here from tomorrow, ready to list again."
+            />
+          ) : (
+            <FlashList
+              data={listings}
+              keyExtractor={listing => listing.id}
+              renderItem={({ item, index }) => (
+                <PastListingRow
+                  listing={item}
+                  previousListing={listings[index - 1]}
+                />
+              )}
+              contentContainerStyle={listContentStyle}
+              ItemSeparatorComponent={ListGap}
+              ListFooterComponent={
+                query.hasNextPage ? (
+                  <Button
+                    label="Show older"
+                    variant="text"
+                    loading={query.isFetchingNextPage}
+                    onPress={loadNextPage}
+                  />
+                ) : null
+              }
+              refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+              onEndReached={loadNextPage}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { marginBottom: spacing.cardGap },
+});
