@@ -7,9 +7,11 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token
 from sqlalchemy import any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm.exc import StaleDataError
 
 from nowtleft.auth.models import AuthSession
 from nowtleft.database import db
+from nowtleft.errors import UnauthenticatedError
 from nowtleft.realtime.events import VENDOR_NAMESPACE, disconnect_credential
 from nowtleft.vendors.models import Vendor
 
@@ -33,7 +35,11 @@ def start_session(vendor: Vendor) -> Authentication:
 def issue_token(auth_session: AuthSession) -> Authentication:
     """Extend auth_session by TOKEN_LIFETIME and return a token that expires with it."""
     auth_session.expires_at = datetime.now(UTC) + TOKEN_LIFETIME
-    db.session.flush()
+    try:
+        db.session.flush()
+    except StaleDataError:
+        # A concurrent request revoked the session after this one was authenticated.
+        raise UnauthenticatedError from None
     token = create_access_token(str(auth_session.id), expires_delta=TOKEN_LIFETIME)
     return Authentication(token, auth_session.vendor)
 

@@ -16,7 +16,11 @@ from nowtleft.chat.schemas import (
     ReadRequestSchema,
 )
 from nowtleft.database import transaction
-from nowtleft.orders.access import get_current_vendor_access, get_platform_access
+from nowtleft.orders.access import (
+    get_current_vendor_access,
+    get_platform_access,
+    lock_platform_order,
+)
 from nowtleft.orders.models import SenderRole
 from nowtleft.orders.queries import get_order, lock_order
 from nowtleft.platform_keys.guards import platform_key_required, require_scope
@@ -72,7 +76,7 @@ def list_platform_messages(query: dict[str, Any], order_id: UUID) -> Page[ChatMe
 def send_platform_message(body: dict[str, Any], order_id: UUID) -> ChatMessage:
     """Send a message. The key needs the scope named by senderRole"""
     require_scope(Scope(body["sender_role"]))
-    return service.send_platform_message(lock_order(order_id, get_platform_access()), **body)
+    return service.send_platform_message(lock_platform_order(order_id), **body)
 
 
 @blueprint.post("/platform/orders/<uuid:order_id>/messages/read")
@@ -83,4 +87,4 @@ def send_platform_message(body: dict[str, Any], order_id: UUID) -> ChatMessage:
 def mark_read_by_platform(body: dict[str, Any], order_id: UUID) -> None:
     """Mark the vendor's messages read. The key needs the scope named by readerRole"""
     require_scope(Scope(body["reader_role"]))
-    service.mark_messages_read(lock_order(order_id, get_platform_access()), **body)
+    service.mark_messages_read(lock_platform_order(order_id), **body)

@@ -7,7 +7,7 @@ from nowtleft.api.idempotency import IdempotencyHeaderSchema
 from nowtleft.api.pagination import Page
 from nowtleft.database import transaction
 from nowtleft.orders import arrivals, placement, queries
-from nowtleft.orders.access import get_platform_access
+from nowtleft.orders.access import get_platform_access, lock_platform_order
 from nowtleft.orders.models import Order
 from nowtleft.orders.schemas import (
     PlaceOrderRequestSchema,
@@ -57,7 +57,7 @@ def get_order(order_id: UUID) -> Order:
 @transaction()
 def record_customer_arrival(order_id: UUID) -> Order:
     """Tell the vendor that the customer has arrived"""
-    return arrivals.record_customer_arrival(queries.lock_order(order_id, get_platform_access()))
+    return arrivals.record_customer_arrival(lock_platform_order(order_id))
 
 
 @blueprint.post("/<uuid:order_id>/rider")
@@ -67,4 +67,4 @@ def record_customer_arrival(order_id: UUID) -> Order:
 @transaction()
 def update_rider(body: dict[str, Any], order_id: UUID) -> Order:
     """Report the rider's status. picked_up collects the order"""
-    return arrivals.update_rider(queries.lock_order(order_id, get_platform_access()), **body)
+    return arrivals.update_rider(lock_platform_order(order_id), **body)

@@ -4,8 +4,11 @@ import pytest
 from sqlalchemy import update
 
 from nowtleft.auth.models import AuthSession
+from nowtleft.auth.sessions import issue_token
+from nowtleft.auth.tasks import delete_expired_credentials
 from nowtleft.credential_sweep import disconnect_inactive_credentials
 from nowtleft.database import db
+from nowtleft.errors import UnauthenticatedError
 from tests.clients import create_vendor_client
 
 
@@ -72,3 +75,20 @@ def test_sweep_keeps_active_credentials_connected(vendor_socket, platform_socket
 
     assert vendor_socket.is_connected()
     assert platform_socket.is_connected()
+
+
+@pytest.mark.parametrize(("remaining_minutes", "expected_count"), [(1, 1), (-1, 0)])
+def test_job_deletes_only_expired_sessions(vendor_client, remaining_minutes, expected_count):
+    set_session_expiry(timedelta(minutes=remaining_minutes))
+
+    delete_expired_credentials()
+
+    assert db.session.query(AuthSession).count() == expected_count
+
+
+def test_session_revoked_during_a_request_gets_no_new_token(vendor_client):
+    auth_session = db.session.query(AuthSession).one()
+    vendor_client.post("/auth/logout")
+
+    with pytest.raises(UnauthenticatedError):
+        issue_token(auth_session)
