@@ -36,6 +36,7 @@ from nowtleft.photos.storage import init_photo_storage
 from nowtleft.platform_keys import sockets as platform_sockets
 from nowtleft.platform_keys.commands import platform_key_commands
 from nowtleft.realtime.server import create_socketio
+from nowtleft.sales import routes as sales_routes
 from nowtleft.services import Services
 from nowtleft.system import routes as system_routes
 from nowtleft.vendors import routes as vendor_routes
@@ -55,6 +56,7 @@ BLUEPRINTS = [
     marketplace_routes.blueprint,
     photo_routes.blueprint,
     platform_order_routes.blueprint,
+    sales_routes.blueprint,
     system_routes.blueprint,
     vendor_routes.blueprint,
     verification_routes.blueprint,

@@ -3,6 +3,7 @@ import {
   onlineManager,
   QueryClient,
 } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { DAY_MS, SECOND_MS } from '@utils/time';
 import { isServerUnavailable } from './errors';
 
@@ -33,3 +34,12 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/**
+ * Refetches after a known change. Invalidation alone would join a first
+ * request that is in flight, whose response may predate the change.
+ */
+export async function restartQueries(queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}

@@ -3,6 +3,7 @@ import { useTokenRenewal } from '@features/auth/hooks/useTokenRenewal';
 import { useDishSync } from '@features/dishes/hooks/useDishes';
 import { useListingSync } from '@features/listings/hooks/useListings';
 import { useOrderSync } from '@features/orders/hooks/useOrderSync';
+import { useSalesSync } from '@features/sales/hooks/useSalesSync';
 
 /**
  * Mounted once while signed in, above every private screen. Features add their
@@ -14,6 +15,7 @@ export function SignedInEffects() {
   useListingSync();
   useOrderSync();
   useActionReplay();
+  useSalesSync();
 
   return null;
 }

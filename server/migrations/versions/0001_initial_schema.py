@@ -552,6 +552,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_orders_vendor_id_payable_at"),
+        "orders",
+        ["vendor_id", "payable_at"],
+        unique=False,
+        postgresql_where=sa.text("payable_at IS NOT NULL"),
+    )
+    op.create_index(
         "uq_orders_open_pickup_code",
         "orders",
         ["vendor_id", "pickup_code"],
@@ -624,6 +631,11 @@ def downgrade() -> None:
         "uq_orders_open_pickup_code",
         table_name="orders",
         postgresql_where=sa.text("status IN ('placed', 'ready')"),
+    )
+    op.drop_index(
+        op.f("ix_orders_vendor_id_payable_at"),
+        table_name="orders",
+        postgresql_where=sa.text("payable_at IS NOT NULL"),
     )
     op.drop_index(
         op.f("ix_orders_vendor_id_ended_at_id"),

@@ -136,6 +136,7 @@ class Order(Model):
         ),
         Index(None, "vendor_id", "ended_at", "id", postgresql_where=text("ended_at IS NOT NULL")),
         Index(None, "updated_at", "id"),
+        Index(None, "vendor_id", "payable_at", postgresql_where=text("payable_at IS NOT NULL")),
     )
 
     listing_id: Mapped[UUID] = mapped_column(ForeignKey("listings.id"))
