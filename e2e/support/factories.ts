@@ -1,6 +1,6 @@
 import type { components } from '@api/schema';
 
-import type { TestVendor } from './api';
+import type { ApiClient, TestVendor } from './api';
 
 type Schemas = components['schemas'];
 
@@ -31,6 +31,21 @@ export async function createListing(
     quantity: 5,
     windowEnd: new Date(Date.parse(now) + HOUR_MS).toISOString(),
     fulfilment: 'both',
+    ...overrides,
+  });
+}
+
+/** Orders one portion for collection, unless overridden. */
+export function placeOrder(
+  platformApi: ApiClient,
+  listing: Schemas['Listing'],
+  overrides: Partial<Schemas['PlaceOrderRequest']> = {},
+): Promise<Schemas['PlatformOrder']> {
+  return platformApi.post('/platform/orders', {
+    listingId: listing.id,
+    quantity: 1,
+    fulfilment: 'collect',
+    customerInitial: 'S',
     ...overrides,
   });
 }
