@@ -22,10 +22,10 @@ class Panel(NamedTuple):
 
 
 PANELS = [
+    Panel("nearby", "Nearby customer", "Listings within 5 km, as they are posted.", Section.ORDERS),
     Panel("reviewer", "Reviewer", "Approve or reject a kitchen's details.", Section.BACK_OFFICE),
     Panel("inbox", "Inbox", "Every email that the server has sent.", Section.BACK_OFFICE),
     Panel("payouts", "Payouts", "Decide what the payout provider does.", Section.BACK_OFFICE),
-    Panel("nearby", "Nearby customer", "Listings within 5 km, as they are posted.", Section.ORDERS),
     Panel("orders", "Customer orders", "Show your code, or say you have arrived.", Section.ORDERS),
     Panel("rider", "Rider", "Take a delivery from the kitchen's door.", Section.ORDERS),
     Panel("chat", "Chat", "Message the kitchen about an order.", Section.ORDERS),
