@@ -2,6 +2,7 @@ import { useActionReplay } from '@features/actionQueue/hooks/useActionQueue';
 import { useTokenRenewal } from '@features/auth/hooks/useTokenRenewal';
 import { useDishSync } from '@features/dishes/hooks/useDishes';
 import { useListingSync } from '@features/listings/hooks/useListings';
+import { useLiveSessionSync } from '@features/liveMode/hooks/useLiveSession';
 import { useOrderSync } from '@features/orders/hooks/useOrderSync';
 import { useSalesSync } from '@features/sales/hooks/useSalesSync';
 
@@ -13,6 +14,7 @@ export function SignedInEffects() {
   useTokenRenewal();
   useDishSync();
   useListingSync();
+  useLiveSessionSync();
   useOrderSync();
   useActionReplay();
   useSalesSync();

@@ -4,6 +4,7 @@ import { DishFormScreen } from '@features/dishes/screens/DishFormScreen';
 import { NewListingScreen } from '@features/listings/screens/NewListingScreen';
 import { PastListingsScreen } from '@features/listings/screens/PastListingsScreen';
 import { SameAsYesterdayScreen } from '@features/listings/screens/SameAsYesterdayScreen';
+import { LiveModeScreen } from '@features/liveMode/screens/LiveModeScreen';
 import type { PrivateRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -21,6 +22,7 @@ export function PrivateNavigator() {
         />
       </Stack.Group>
       <Stack.Screen name="PastListings" component={PastListingsScreen} />
+      <Stack.Screen name="LiveMode" component={LiveModeScreen} />
       <Stack.Screen name="Dishes" component={DishesScreen} />
       <Stack.Screen name="DishForm" component={DishFormScreen} />
     </Stack.Navigator>

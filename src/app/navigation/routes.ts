@@ -18,6 +18,7 @@ export type PrivateRoutes = {
   NewListing: { dishId?: string; edits?: DraftEdits } | undefined;
   SameAsYesterday: undefined;
   PastListings: undefined;
+  LiveMode: undefined;
   Dishes: undefined;
   /** Edits `dish`, or adds one. With `isForListing`, New listing then selects it. */
   DishForm: { dish?: Dish; name?: string; isForListing?: boolean };

@@ -45,7 +45,7 @@ export { Skeleton } from './Skeleton';
 export { SkeletonGroup } from './SkeletonGroup';
 export { SkeletonList } from './SkeletonList';
 export { Stepper } from './Stepper';
-export { Switch } from './Switch';
+export { Switch, type SwitchProps } from './Switch';
 export { SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';
 export { Text, type TextProps, type TextTone } from './Text';

@@ -11,6 +11,7 @@ import {
   SkeletonList,
   TabHeader,
 } from '@components/ui';
+import { LiveModeButton } from '@features/liveMode/components/LiveModeButton';
 import { ListingGroups } from '../components/ListingGroups';
 import { YesterdayCard } from '../components/YesterdayCard';
 import { refetchListings, useTodayListings } from '../hooks/useListings';
@@ -21,7 +22,7 @@ export function ListingsScreen() {
 
   return (
     <ScrollScreen
-      header={<TabHeader title="Listings" />}
+      header={<TabHeader title="Listings" trailing={<LiveModeButton />} />}
       onRefresh={refetchListings}
     >
       <StatusBanners />

@@ -6,6 +6,7 @@ import { ListCard, ListRow, ScrollScreen, TabHeader } from '@components/ui';
 import { SignOutSheet } from '@features/auth/components/SignOutSheet';
 import { useVendor } from '@features/auth/hooks/useVendor';
 import { DishesRow } from '@features/dishes/components/DishesRow';
+import { LiveModeRow } from '@features/liveMode/components/LiveModeRow';
 import { ProfileCard } from '../components/ProfileCard';
 
 export function MoreScreen() {
@@ -21,6 +22,7 @@ export function MoreScreen() {
       <StatusBanners />
       <ListCard>
         <DishesRow />
+        <LiveModeRow />
       </ListCard>
       <ListCard>
         <ListRow
