@@ -41,6 +41,7 @@ main > h2 { padding-top: 16px; }
 .email { width: 100%; height: 460px; margin-top: 12px; border: 0; border-radius: 16px; }
 .thumbnails { --size: 88px; display: flex; flex-wrap: wrap; gap: 8px; line-height: 0; }
 .thumbnails:empty { display: none; }
+.item[data-updated] { border-color: var(--brand-text); }
 .code { font-size: 2rem; font-weight: 800; font-variant-numeric: tabular-nums; line-height: 1.2; }
 
 .button.small { min-height: 44px; padding-inline: 14px; font-size: 0.875rem; }

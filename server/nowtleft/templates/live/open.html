@@ -36,7 +36,7 @@
   </header>
   <main class="menu stack">
     {% if on_sale %}
-      <h2>Going fast</h2>
+      <h2>On sale now</h2>
     {% else %}
       <div class="card warning">
         <h2>Nowt left!</h2>

@@ -26,6 +26,7 @@ export default function initPanel(root) {
   const list = root.querySelector('.list');
   const dialog = root.querySelector('dialog');
   let origin;
+  let updatedId;
   let listingsById = new Map();
 
   function createItem({ listing, distanceKm }) {
@@ -35,6 +36,7 @@ export default function initPanel(root) {
       )} · ${distanceKm.toFixed(1)} km`,
     });
     renderListingSummary(item, listing);
+    item.toggleAttribute('data-updated', listing.id === updatedId);
     item.querySelector('button').onclick = () => {
       startCheckout(dialog, listing);
       dialog.showModal();
@@ -76,7 +78,14 @@ export default function initPanel(root) {
     list.ariaBusy = false;
   });
 
-  socket.on('listing:update', listing => storeListings([listing]));
+  socket.on('listing:update', listing => {
+    updatedId = listing.id;
+    storeListings([listing]);
+    const item = list.querySelector('[data-updated]');
+    if (item) {
+      list.scrollTo({ top: item.offsetTop - list.offsetTop, behavior: 'smooth' });
+    }
+  });
   socket.on('connect', loadListings);
   select.onchange = loadListings;
   panelEvents.addEventListener('clock:changed', loadListings);
