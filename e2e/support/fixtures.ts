@@ -30,10 +30,18 @@ interface TestFixtures {
   pageErrors: string[];
 }
 
-export const test = base.extend<TestFixtures, { stack: Stack }>({
+interface WorkerFixtures {
+  /** The number of API processes. Set it for a file with `test.use`. */
+  apiWorkerCount: number;
+  stack: Stack;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  apiWorkerCount: [1, { scope: 'worker', option: true }],
+
   stack: [
-    async ({}, use) => {
-      const stack = new Stack();
+    async ({ apiWorkerCount }, use) => {
+      const stack = new Stack(apiWorkerCount);
       try {
         await stack.start();
         await use(stack);

@@ -28,6 +28,8 @@ export class Stack {
   private readonly processes: ChildProcess[] = [];
   private log = '';
 
+  constructor(private readonly apiWorkerCount: number) {}
+
   async start(): Promise<void> {
     const port = await probePort(HOST, 0);
     this.apiUrl = `http://${HOST}:${port}`;
@@ -81,7 +83,7 @@ export class Stack {
         REDIS_NAMESPACE: this.name,
         PUBLIC_URL: this.apiUrl,
         PHOTO_STORAGE_URL: this.photoDirectory,
-        WEB_CONCURRENCY: '1',
+        WEB_CONCURRENCY: String(this.apiWorkerCount),
       },
     };
   }

@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+import type { components } from '@api/schema';
+
+import type { TestVendor } from './api';
+
+export function createLiveSession(
+  vendor: TestVendor,
+  listings: { id: string }[],
+): Promise<components['schemas']['LiveSession']> {
+  return vendor.api.post('/live', { listingIds: listings.map(({ id }) => id) });
+}
+
+export async function openLiveModeScreen(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Listings' }).click();
+  await page.getByRole('button', { name: 'Live mode' }).click();
+}
