@@ -16,3 +16,4 @@ form.stack { gap: 16px; }
 .button { min-height: 56px; }
 .finish-later { padding: 10px; font-weight: 600; text-align: center; text-decoration: none; }
 .note { padding: 12px 16px; border-radius: 16px; font-size: 0.875rem; }
+.field input::placeholder { color: var(--text-secondary); }
