@@ -38,6 +38,8 @@ from nowtleft.platform_keys.commands import platform_key_commands
 from nowtleft.realtime.server import create_socketio
 from nowtleft.sales import routes as sales_routes
 from nowtleft.services import Services
+from nowtleft.statements import routes as statement_routes
+from nowtleft.statements import tasks as statement_tasks  # noqa: F401
 from nowtleft.system import routes as system_routes
 from nowtleft.vendors import routes as vendor_routes
 from nowtleft.verification import routes as verification_routes
@@ -57,6 +59,7 @@ BLUEPRINTS = [
     photo_routes.blueprint,
     platform_order_routes.blueprint,
     sales_routes.blueprint,
+    statement_routes.blueprint,
     system_routes.blueprint,
     vendor_routes.blueprint,
     verification_routes.blueprint,

@@ -16,6 +16,7 @@ from nowtleft.listings.schemas import ListingSchema
 from nowtleft.live_sessions.schemas import LiveSessionSchema
 from nowtleft.marketplace.schemas import MarketplaceClientEventsSchema, MarketplaceEventsSchema
 from nowtleft.orders.schemas import OrderSchema, PlatformOrderSchema
+from nowtleft.statements.schemas import StatementSchema
 from nowtleft.vendors.schemas import VendorSchema
 
 API_VERSION = "1.0.0"
@@ -33,6 +34,7 @@ class VendorEventsSchema(ResponseSchema):
     order_arrived = fields.Nested(OrderSchema, data_key="order:arrived")
     chat_message = fields.Nested(ChatMessageSchema, data_key="chat:message")
     chat_read = fields.Nested(ReadReceiptSchema, data_key="chat:read")
+    statement_update = fields.Nested(StatementSchema, data_key="statement:update")
 
 
 class VendorClientEventsSchema(ResponseSchema):

@@ -269,6 +269,42 @@ def upgrade() -> None:
         sa.UniqueConstraint("vendor_id", name=op.f("uq_pending_changes_vendor_id")),
     )
     op.create_table(
+        "statements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("vendor_id", sa.Uuid(), nullable=False),
+        sa.Column("period_start", sa.Date(), nullable=False),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("gross_pence", sa.Integer(), nullable=False),
+        sa.Column("fee_pence", sa.Integer(), nullable=False),
+        sa.Column("net_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "paid", "failed", name="payoutstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "gross_pence = fee_pence + net_pence", name=op.f("ck_statements_amounts_balance")
+        ),
+        sa.ForeignKeyConstraint(
+            ["vendor_id"], ["vendors.id"], name=op.f("fk_statements_vendor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statements")),
+        sa.UniqueConstraint(
+            "vendor_id", "period_start", name=op.f("uq_statements_vendor_id_period_start")
+        ),
+    )
+    op.create_index(
+        "ix_statements_unpaid",
+        "statements",
+        ["vendor_id"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'paid'"),
+    )
+    op.create_table(
         "verification_photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("vendor_id", sa.Uuid(), nullable=False),
@@ -374,6 +410,41 @@ def upgrade() -> None:
         "listings",
         ["vendor_id", "window_end", "id"],
         unique=False,
+    )
+    op.create_table(
+        "payout_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("statement_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("bank_details_version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "paid", "failed", name="payoutstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("provider_payout_id", sa.Text(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["statement_id"], ["statements.id"], name=op.f("fk_payout_attempts_statement_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payout_attempts")),
+        sa.UniqueConstraint("idempotency_key", name=op.f("uq_payout_attempts_idempotency_key")),
+    )
+    op.create_index(
+        "ix_payout_attempts_pending",
+        "payout_attempts",
+        ["sent_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        "uq_payout_attempts_unfailed",
+        "payout_attempts",
+        ["statement_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'failed'"),
     )
     op.create_table(
         "listing_edits",
@@ -493,6 +564,7 @@ def upgrade() -> None:
         sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("payable_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_on_statement", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("no_show_corrected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rider_id", sa.Text(), nullable=True),
         sa.Column(
@@ -541,6 +613,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "listing_id", "idempotency_key", name=op.f("uq_orders_listing_id_idempotency_key")
         ),
+    )
+    op.create_index(
+        "ix_orders_awaiting_statement",
+        "orders",
+        ["vendor_id", "payable_at"],
+        unique=False,
+        postgresql_where=sa.text("payable_at IS NOT NULL AND NOT is_on_statement"),
     )
     op.create_index(op.f("ix_orders_dish_id"), "orders", ["dish_id"], unique=False)
     op.create_index(op.f("ix_orders_updated_at_id"), "orders", ["updated_at", "id"], unique=False)
@@ -622,9 +701,60 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
         sa.UniqueConstraint("order_id", "sequence", name=op.f("uq_order_events_order_id_sequence")),
     )
+    op.create_table(
+        "statement_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("statement_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("payable_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dish_name", sa.Text(), nullable=False),
+        sa.Column(
+            "dish_category",
+            sa.Enum(
+                "main",
+                "small_plate",
+                "bakery",
+                "pastry",
+                "sushi",
+                "salad",
+                "sandwich",
+                "deli",
+                "soup",
+                "catering",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "fulfilment",
+            sa.Enum("collect", "delivery", name="orderfulfilment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("unit_price_pence", sa.Integer(), nullable=False),
+        sa.Column("gross_pence", sa.Integer(), nullable=False),
+        sa.Column("fee_pence", sa.Integer(), nullable=False),
+        sa.Column("net_pence", sa.Integer(), nullable=False),
+        sa.Column("is_no_show", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_statement_lines_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["statement_id"], ["statements.id"], name=op.f("fk_statement_lines_statement_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statement_lines")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_statement_lines_order_id")),
+    )
+    op.create_index(
+        op.f("ix_statement_lines_statement_id"), "statement_lines", ["statement_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_statement_lines_statement_id"), table_name="statement_lines")
+    op.drop_table("statement_lines")
     op.drop_table("order_events")
     op.drop_table("chat_messages")
     op.drop_index(
@@ -644,8 +774,24 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_orders_updated_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_dish_id"), table_name="orders")
+    op.drop_index(
+        "ix_orders_awaiting_statement",
+        table_name="orders",
+        postgresql_where=sa.text("payable_at IS NOT NULL AND NOT is_on_statement"),
+    )
     op.drop_table("orders")
     op.drop_table("listing_edits")
+    op.drop_index(
+        "uq_payout_attempts_unfailed",
+        table_name="payout_attempts",
+        postgresql_where=sa.text("status <> 'failed'"),
+    )
+    op.drop_index(
+        "ix_payout_attempts_pending",
+        table_name="payout_attempts",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("payout_attempts")
     op.drop_index(op.f("ix_listings_vendor_id_window_end_id"), table_name="listings")
     op.drop_index(
         "ix_listings_unended", table_name="listings", postgresql_where=sa.text("status <> 'ended'")
@@ -657,6 +803,12 @@ def downgrade() -> None:
     op.drop_table("device_tokens")
     op.drop_index(op.f("ix_verification_photos_vendor_id"), table_name="verification_photos")
     op.drop_table("verification_photos")
+    op.drop_index(
+        "ix_statements_unpaid",
+        table_name="statements",
+        postgresql_where=sa.text("status <> 'paid'"),
+    )
+    op.drop_table("statements")
     op.drop_table("pending_changes")
     op.drop_index(
         "uq_live_sessions_open_vendor_id",

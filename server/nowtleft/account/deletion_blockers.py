@@ -8,7 +8,8 @@ from sqlalchemy import func, select
 
 from nowtleft.database import db
 from nowtleft.money import format_pence
-from nowtleft.orders.models import OPEN_STATUSES, Order
+from nowtleft.orders.models import IS_OPEN, Order
+from nowtleft.statements.queries import sum_unpaid_balance
 
 
 class BlockerCode(StrEnum):
@@ -45,9 +46,7 @@ class DeletionCheck:
 
 def check_deletion(vendor_id: UUID) -> DeletionCheck:
     """One query reads both figures, so an order being collected is counted in one of them."""
-    is_unpaid = Order.payable_at.is_not(None)
-    statement = select(
-        func.count().filter(Order.status.in_(OPEN_STATUSES)),
-        func.coalesce(func.sum(Order.vendor_net_pence).filter(is_unpaid), 0),
-    ).where(Order.vendor_id == vendor_id)
+    statement = select(func.count(), sum_unpaid_balance(vendor_id)).where(
+        Order.vendor_id == vendor_id, IS_OPEN
+    )
     return DeletionCheck(*db.session.execute(statement).one())

@@ -10,6 +10,8 @@ from sqlalchemy import (
     Index,
     Numeric,
     UniqueConstraint,
+    and_,
+    false,
     literal_column,
     text,
 )
@@ -137,6 +139,12 @@ class Order(Model):
         Index(None, "vendor_id", "ended_at", "id", postgresql_where=text("ended_at IS NOT NULL")),
         Index(None, "updated_at", "id"),
         Index(None, "vendor_id", "payable_at", postgresql_where=text("payable_at IS NOT NULL")),
+        Index(
+            "ix_orders_awaiting_statement",
+            "vendor_id",
+            "payable_at",
+            postgresql_where=text("payable_at IS NOT NULL AND NOT is_on_statement"),
+        ),
     )
 
     listing_id: Mapped[UUID] = mapped_column(ForeignKey("listings.id"))
@@ -170,6 +178,7 @@ class Order(Model):
     ended_at: Mapped[datetime | None]
     payable_at: Mapped[datetime | None]
     """When the order was collected or became a paid no-show. It is written once."""
+    is_on_statement: Mapped[bool] = mapped_column(server_default=false())
     no_show_corrected_at: Mapped[datetime | None]
 
     rider_id: Mapped[str | None]
@@ -248,3 +257,5 @@ class Order(Model):
 
 IS_OPEN = Order.status.in_([literal_column(f"'{status}'") for status in OPEN_STATUSES])
 """The literals are inlined so that prepared statements can use the partial index."""
+
+IS_AWAITING_STATEMENT = and_(Order.payable_at.is_not(None), ~Order.is_on_statement)
