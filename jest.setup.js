@@ -1,5 +1,6 @@
 /* eslint-env jest */
 require('react-native-reanimated').setUpTests();
+require('@shopify/flash-list/jestSetup');
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -5,6 +5,8 @@ import { NewListingScreen } from '@features/listings/screens/NewListingScreen';
 import { PastListingsScreen } from '@features/listings/screens/PastListingsScreen';
 import { SameAsYesterdayScreen } from '@features/listings/screens/SameAsYesterdayScreen';
 import { LiveModeScreen } from '@features/liveMode/screens/LiveModeScreen';
+import { OrderDetailScreen } from '@features/orders/screens/OrderDetailScreen';
+import { OrderHistoryScreen } from '@features/orders/screens/OrderHistoryScreen';
 import type { PrivateRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -14,6 +16,8 @@ export function PrivateNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="NewListing" component={NewListingScreen} />
         <Stack.Screen

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import { ListingsScreen } from '@features/listings/screens/ListingsScreen';
+import { useNewOrderCount } from '@features/orders/hooks/useNewOrderCount';
+import { OrdersScreen } from '@features/orders/screens/OrdersScreen';
 import { MoreScreen } from '@features/settings/screens/MoreScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -9,6 +12,8 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
+  const newOrderCount = useNewOrderCount();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -19,6 +24,16 @@ export function TabNavigator() {
         />
       )}
     >
+      <Tab.Screen
+        name="Orders"
+        component={OrdersScreen}
+        options={{
+          tabBarBadge: newOrderCount,
+          tabBarIcon: ({ color, size }) => (
+            <ReceiptText color={color} size={size} />
+          ),
+        }}
+      />
       <Tab.Screen
         name="Listings"
         component={ListingsScreen}

@@ -9,12 +9,15 @@ export type PublicRoutes = {
 };
 
 export type TabRoutes = {
+  Orders: undefined;
   Listings: undefined;
   More: undefined;
 };
 
 export type PrivateRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  OrderDetail: { orderId: string };
+  OrderHistory: undefined;
   NewListing: { dishId?: string; edits?: DraftEdits } | undefined;
   SameAsYesterday: undefined;
   PastListings: undefined;

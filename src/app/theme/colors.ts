@@ -33,6 +33,8 @@ export const lightColors = {
   onBrand: '#FFFFFF',
   /** A pill or a divider drawn on a gradient. */
   onBrandOverlay: 'rgba(255, 255, 255, 0.16)',
+  /** A healthy status dot drawn on a gradient. */
+  onBrandIndicator: '#7DF0C0',
   accent: '#FFC533',
   onAccent: '#10201A',
   dangerFill: '#B42626',

@@ -76,3 +76,7 @@ export function cacheOrder(order: Order): void {
     cached => cached && selectLatest(cached, order),
   );
 }
+
+export function refetchOrders(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['orders'] });
+}

@@ -14,3 +14,21 @@ export function formatCustomer(order: Order): string {
 export function formatOrderLabel(order: Order): string {
   return `${formatOrderItems(order)} for ${formatCustomer(order)}`;
 }
+
+export function formatFulfilment(order: Order): string {
+  return order.fulfilment === 'delivery' ? 'Delivery' : 'Collect';
+}
+
+export function formatHandover(order: Order): string {
+  return order.fulfilment === 'delivery' ? 'Picked up' : 'Collected';
+}
+
+export function formatStatus(order: Order): string {
+  return {
+    placed: 'New',
+    ready: 'Ready',
+    collected: formatHandover(order),
+    cancelled: 'Cancelled',
+    no_show: 'No-show',
+  }[order.status];
+}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { queryClient } from '@api/queryClient';
 import { useSocketEvent } from '@api/socket';
 import { subscribeToActionResults } from '@features/actionQueue/replay';
+import { useTodayListings } from '@features/listings/hooks/useListings';
 import { MINUTE_MS, SECOND_MS } from '@utils/time';
 import { cacheOrder, currentOrdersOptions } from '../orderCache';
 import { useIsTakingOrders } from './useIsTakingOrders';
@@ -19,17 +20,22 @@ function pollOrders(): void {
 
 /** Keeps the cached orders current. Call it once while signed in. */
 export function useOrderSync(): void {
-  const isTakingOrders = useIsTakingOrders();
+  // The order that sold a listing out can be the one whose event was lost.
+  const { data: listings = [] } = useTodayListings();
+  const hasSoldOutListing = listings.some(
+    ({ status }) => status === 'sold_out',
+  );
+  const isActive = useIsTakingOrders() || hasSoldOutListing;
 
   // Each cache write restarts `refetchInterval`, so a stream of events would
   // postpone the poll that finds a lost one.
   useEffect(() => {
     const timer = setInterval(
       pollOrders,
-      isTakingOrders ? ACTIVE_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS,
+      isActive ? ACTIVE_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [isTakingOrders]);
+  }, [isActive]);
 
   useSocketEvent('order:new', cacheOrder);
   useSocketEvent('order:update', cacheOrder);

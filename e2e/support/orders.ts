@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import type { components } from '@api/schema';
+
+import type { ApiClient } from './api';
+
+type Schemas = components['schemas'];
+
+export type TestOrder = Schemas['PlatformOrder'];
+
+/** Orders one portion for collection as Customer S, unless overridden. */
+export function placeOrder(
+  platformApi: ApiClient,
+  listing: Schemas['Listing'],
+  overrides: Partial<Schemas['PlaceOrderRequest']> = {},
+): Promise<TestOrder> {
+  return platformApi.post('/platform/orders', {
+    listingId: listing.id,
+    quantity: 1,
+    fulfilment: 'collect',
+    customerInitial: 'S',
+    ...overrides,
+  });
+}
+
+export function getOrderCard(page: Page, order: TestOrder): Locator {
+  return page.getByRole('group', {
+    name: `${order.quantity} × ${order.dishName} for Customer ${order.customerInitial}`,
+    exact: true,
+  });
+}
+
+export function openOrder(page: Page, order: TestOrder): Promise<void> {
+  return getOrderCard(page, order).getByText(order.dishName).click();
+}
+
+export function markReady(page: Page, order: TestOrder): Promise<void> {
+  return getOrderCard(page, order)
+    .getByRole('button', { name: 'Mark ready' })
+    .click();
+}
+
+export async function enterPickupCode(page: Page, code: string): Promise<void> {
+  for (const digit of code) {
+    await page.getByRole('button', { name: digit, exact: true }).click();
+  }
+}
+
+/** Taps Mark collected, and enters the pickup code of a collection. */
+export async function markCollected(
+  page: Page,
+  order: TestOrder,
+): Promise<void> {
+  await getOrderCard(page, order)
+    .getByRole('button', { name: 'Mark collected' })
+    .click();
+  if (order.fulfilment === 'collect') {
+    await enterPickupCode(page, order.pickupCode);
+    await expect(page.getByText('Ask for their pickup code')).toBeHidden();
+  }
+}

@@ -1,0 +1,38 @@
+import type { Order } from '@api/endpoints/orders';
+import { AmountRow, AmountSummary, Card, Divider, Text } from '@components/ui';
+import { formatPence } from '@utils/money';
+import { isOrderOpen } from '../orderStatus';
+
+interface OrderAmountsProps {
+  order: Order;
+}
+
+export function OrderAmounts({ order }: OrderAmountsProps) {
+  const sale = formatPence(order.itemTotalPence);
+  if (!isOrderOpen(order) && order.payableAt === null) {
+    return (
+      <Card>
+        <AmountRow label="Order value" amount={sale} />
+        <Divider />
+        <AmountRow label="You earn" amount={formatPence(0)} isTotal />
+      </Card>
+    );
+  }
+
+  return (
+    <Card>
+      <AmountSummary
+        grossLabel="Sale"
+        gross={sale}
+        fee={formatPence(order.platformFeePence)}
+        netLabel="You earn"
+        net={formatPence(order.vendorNetPence)}
+      />
+      {order.fulfilment === 'delivery' && (
+        <Text variant="caption" tone="secondary">
+          The customer pays for delivery. It never comes out of this.
+        </Text>
+      )}
+    </Card>
+  );
+}

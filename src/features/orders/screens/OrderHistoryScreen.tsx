@@ -1,0 +1,92 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useClock } from '@api/serverClock';
+import { OfflineBanner } from '@app/OfflineBanner';
+import type { PrivateScreenProps } from '@app/navigation/routes';
+import { spacing } from '@app/theme';
+import {
+  AppBar,
+  Button,
+  EmptyState,
+  listContentStyle,
+  PullToRefresh,
+  QueryBoundary,
+  Screen,
+  SkeletonList,
+} from '@components/ui';
+import { EndedOrderCard } from '../components/EndedOrderCard';
+import { OrderList } from '../components/OrderList';
+import { orderHistoryOptions } from '../orderCache';
+import { createHistoryRows } from '../orderRows';
+
+export function OrderHistoryScreen({
+  navigation,
+}: PrivateScreenProps<'OrderHistory'>) {
+  const { today } = useClock();
+  const query = useInfiniteQuery(orderHistoryOptions);
+  const rows = useMemo(
+    () => createHistoryRows(query.data ?? [], today),
+    [query.data, today],
+  );
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <Screen header={<AppBar title="Earlier orders" />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<SkeletonList count={6} style={listContentStyle} />}
+        errorTitle="We couldn't load your earlier orders"
+      >
+        {orders =>
+          orders.length === 0 ? (
+            <EmptyState
+              art="hourglass"
+              title="No earlier orders"
+              message="Finished orders move here at the end of each day."
+              action={{
+                label: 'Go back',
+                variant: 'secondary',
+                onPress: () => navigation.goBack(),
+              }}
+            />
+          ) : (
+            <OrderList
+              rows={rows}
+              renderOrder={order => (
+                <EndedOrderCard order={order} isWaitingToSend={false} />
+              )}
+              contentContainerStyle={listContentStyle}
+              refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+              onEndReached={loadNextPage}
+              ListHeaderComponent={<OfflineBanner style={styles.banner} />}
+              ListFooterComponent={
+                query.hasNextPage ? (
+                  <Button
+                    label={
+                      query.isFetchNextPageError
+                        ? "Couldn't load more. Try again"
+                        : 'Show more'
+                    }
+                    variant="text"
+                    loading={query.isFetching}
+                    onPress={loadNextPage}
+                  />
+                ) : null
+              }
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.cardGap },
+});
