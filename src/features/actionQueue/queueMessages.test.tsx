@@ -24,7 +24,9 @@ it('counts pending taps and messages in the Offline bar', async () => {
   });
 
   expect(
-    screen.getByText("Offline. 2 taps and 1 message will send when you're back."),
+    screen.getByText(
+      "Offline. 2 taps and 1 message will send when you're back.",
+    ),
   ).toBeOnTheScreen();
 });
 

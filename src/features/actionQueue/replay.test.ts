@@ -29,7 +29,10 @@ function countReadyRequests() {
 }
 
 async function signIn(vendorId) {
-  await completeSignIn({ token: 'new', vendor: createVendor({ id: vendorId }) });
+  await completeSignIn({
+    token: 'new',
+    vendor: createVendor({ id: vendorId }),
+  });
   restartReplay();
   await jest.advanceTimersByTimeAsync(0);
 }

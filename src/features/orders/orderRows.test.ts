@@ -1,4 +1,8 @@
-import { createEndedOrder, createOrder, createReadyOrder } from '@testing/orderFactories';
+import {
+  createEndedOrder,
+  createOrder,
+  createReadyOrder,
+} from '@testing/orderFactories';
 import { createCurrentRows, createHistoryRows } from './orderRows';
 
 const DAY_START = '2027-01-10T00:00:00Z';
@@ -15,7 +19,12 @@ it('groups orders as New, Ready and Done', () => {
   ];
 
   expect(getLabels(createCurrentRows(orders, DAY_START))).toEqual([
-    'New', 'placed', 'Ready', 'ready', 'Done', 'collected',
+    'New',
+    'placed',
+    'Ready',
+    'ready',
+    'Done',
+    'collected',
   ]);
 });
 
@@ -28,7 +37,11 @@ it('sorts arrivals first, then by collection time', () => {
   ];
 
   expect(getLabels(createCurrentRows(orders, DAY_START))).toEqual([
-    'New', 'arrived-first', 'arrived-second', 'due-sooner', 'due-later',
+    'New',
+    'arrived-first',
+    'arrived-second',
+    'due-sooner',
+    'due-later',
   ]);
 });
 
@@ -41,7 +54,9 @@ it("keeps yesterday's order in Done only while it has unread messages", () => {
   ];
 
   expect(getLabels(createCurrentRows(orders, DAY_START))).toEqual([
-    'Done', 'today', 'unread',
+    'Done',
+    'today',
+    'unread',
   ]);
 });
 
@@ -49,10 +64,17 @@ it('groups history by London date', () => {
   const orders = [
     createEndedOrder({ id: 'evening', endedAt: '2027-06-07T19:00:00Z' }),
     createEndedOrder({ id: 'after-midnight', endedAt: '2027-06-06T23:10:00Z' }),
-    createEndedOrder({ id: 'before-midnight', endedAt: '2027-06-06T22:50:00Z' }),
+    createEndedOrder({
+      id: 'before-midnight',
+      endedAt: '2027-06-06T22:50:00Z',
+    }),
   ];
 
   expect(getLabels(createHistoryRows(orders, '2027-06-08'))).toEqual([
-    'Yesterday', 'evening', 'after-midnight', 'Sun 6 Jun', 'before-midnight',
+    'Yesterday',
+    'evening',
+    'after-midnight',
+    'Sun 6 Jun',
+    'before-midnight',
   ]);
 });

@@ -1,10 +1,18 @@
-import { createEndedOrder, createOrder, createReadyOrder } from '@testing/orderFactories';
+import {
+  createEndedOrder,
+  createOrder,
+  createReadyOrder,
+} from '@testing/orderFactories';
 import { applyPendingActions } from './pendingOrders';
 
 const occurredAt = '2027-01-10T20:05:00Z';
 const READY = { type: 'ready', orderId: 'order-1', occurredAt };
 const COLLECTED = { type: 'collected', orderId: 'order-1', occurredAt };
-const NO_SHOW = createEndedOrder({ status: 'no_show', readyAt: null, payableAt: null });
+const NO_SHOW = createEndedOrder({
+  status: 'no_show',
+  readyAt: null,
+  payableAt: null,
+});
 
 it('applies ready and collected in sequence', () => {
   const order = applyPendingActions(createOrder(), [READY, COLLECTED]);

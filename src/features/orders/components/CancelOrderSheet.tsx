@@ -23,7 +23,7 @@ const MAX_REASON_LENGTH = 200;
 
 const REASON_OPTIONS = [
   RAN_OUT,
-  'Not good enough to sell',
+  'Food problem',
   'Closing early',
   'Customer asked',
   OTHER_REASON,
@@ -123,7 +123,7 @@ export function CancelOrderSheet({
         <ListCard tone="neutral">
           <Checkbox
             label="End the listing too"
-            subtitle="So nobody else can order it. Other orders stay."
+            subtitle="Stops new orders. Others stay."
             checked={form.values.shouldEndListing}
             onChange={checked =>
               form.setFieldValue('shouldEndListing', checked)

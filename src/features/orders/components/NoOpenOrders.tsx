@@ -47,7 +47,7 @@ function useContent(hasEndedOrders: boolean): Content {
     title: hasEndedOrders ? 'All caught up' : 'Anything left today?',
     message: hasEndedOrders
       ? 'Nothing is waiting. Got more to sell?'
-      : 'List it in three taps, and orders will appear here.',
+      : 'List it in three taps. Orders from nearby customers will appear here.',
     action: { label: 'List a dish', icon: Plus, onPress: openNewListing },
   };
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useConnectionStatus } from '@api/connectionStatus';
 import type { Order } from '@api/endpoints/orders';
 import { useClock } from '@api/serverClock';
@@ -43,9 +44,10 @@ function ConnectionPill() {
 interface StatProps {
   label: string;
   value: string | number | undefined;
+  style?: StyleProp<ViewStyle>;
 }
 
-function Stat({ label, value }: StatProps) {
+function Stat({ label, value, style }: StatProps) {
   const styles = useStyles();
 
   return (
@@ -53,7 +55,7 @@ function Stat({ label, value }: StatProps) {
       accessible
       role="group"
       aria-label={`${label}: ${value ?? 'not loaded'}`}
-      style={styles.stat}
+      style={[styles.stat, style]}
     >
       <Text
         variant="h2"
@@ -100,6 +102,7 @@ export function OrdersHeader({ orders }: OrdersHeaderProps) {
         <Stat
           label="Earned today"
           value={totals && formatPence(totals.netPence)}
+          style={styles.amountStat}
         />
         <View style={styles.divider} />
         <Stat label="Meals saved" value={totals?.mealCount} />
@@ -127,7 +130,8 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.onBrandIndicator,
   },
   warningDot: { backgroundColor: colors.accent },
-  stat: { flexGrow: 1, flexShrink: 1 },
+  stat: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
+  amountStat: { flexShrink: 0 },
   divider: {
     alignSelf: 'stretch',
     width: 1,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Vibration } from 'react-native';
+import { StyleSheet, Vibration } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -88,10 +88,13 @@ export function PickupCodeSheet({
       // While opening, a press on the backdrop is the end of a double tap.
       onClose={() => phase === 'open' && setPhase('closed')}
       onHidden={onHidden}
+      footer={
+        <Keypad
+          onDigit={enterDigit}
+          onDelete={() => setCode(code.slice(0, -1))}
+        />
+      }
     >
-      <Row>
-        <AllergenBadge order={latestOrder} />
-      </Row>
       <Animated.View style={shakeStyle}>
         <DigitBoxes value={code} length={CODE_LENGTH} hasError={isMismatch} />
       </Animated.View>
@@ -99,10 +102,11 @@ export function PickupCodeSheet({
         align="center"
         message={isMismatch ? formatMismatch(code, orders) : undefined}
       />
-      <Keypad
-        onDigit={enterDigit}
-        onDelete={() => setCode(code.slice(0, -1))}
-      />
+      <Row style={styles.allergens}>
+        <AllergenBadge order={latestOrder} />
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ allergens: { justifyContent: 'center' } });

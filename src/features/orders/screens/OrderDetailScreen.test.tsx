@@ -1,13 +1,19 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { fakeApi } from '@testing/fakeApi';
-import { createEndedOrder, createOrder, createReadyOrder } from '@testing/orderFactories';
+import {
+  createEndedOrder,
+  createOrder,
+  createReadyOrder,
+} from '@testing/orderFactories';
 import { renderWithProviders } from '@testing/renderWithProviders';
 import { OrderDetailScreen } from './OrderDetailScreen';
 
 const CANCEL_PATH = '/orders/{order_id}/cancel';
 
 function renderDetail() {
-  return renderWithProviders(OrderDetailScreen, { params: { orderId: 'order-1' } });
+  return renderWithProviders(OrderDetailScreen, {
+    params: { orderId: 'order-1' },
+  });
 }
 
 async function renderOrder(order) {
@@ -21,7 +27,9 @@ function press(name, role = 'button') {
   return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
-beforeEach(() => fakeApi.respond('get', '/orders', { items: [], nextCursor: null }));
+beforeEach(() =>
+  fakeApi.respond('get', '/orders', { items: [], nextCursor: null }),
+);
 
 it('loads an order that is not in the list by its id', async () => {
   await renderOrder(createOrder());
@@ -31,7 +39,10 @@ it('loads an order that is not in the list by its id', async () => {
 });
 
 it('shows a listed order when its own request fails', async () => {
-  fakeApi.respond('get', '/orders', { items: [createOrder()], nextCursor: null });
+  fakeApi.respond('get', '/orders', {
+    items: [createOrder()],
+    nextCursor: null,
+  });
   fakeApi.reject('get', '/orders/{order_id}', 503);
 
   await renderDetail();
@@ -59,7 +70,10 @@ it('adds a tap to the timeline at once', async () => {
 it.each([
   ["You're still paid £8.10.", { status: 'no_show' }],
   ["You aren't paid for this one.", { status: 'no_show', payableAt: null }],
-  ["Cancelled, so you aren't paid.", { status: 'cancelled', payableAt: null, cancelReason: 'Ran out' }],
+  [
+    "Cancelled, so you aren't paid.",
+    { status: 'cancelled', payableAt: null, cancelReason: 'Ran out' },
+  ],
 ])('states the outcome "%s"', async (outcome, overrides) => {
   await renderOrder(createEndedOrder(overrides));
 
@@ -81,7 +95,11 @@ describe('cancelling', () => {
   }
 
   beforeEach(async () => {
-    fakeApi.respond('post', CANCEL_PATH, createEndedOrder({ status: 'cancelled' }));
+    fakeApi.respond(
+      'post',
+      CANCEL_PATH,
+      createEndedOrder({ status: 'cancelled' }),
+    );
     ({ services } = await renderOrder(createOrder()));
     await press('Cancel order');
   });
@@ -94,21 +112,30 @@ describe('cancelling', () => {
   it('ends the listing by default for Ran out', async () => {
     await press('Ran out', 'radio');
 
-    expect(await submitCancellation()).toEqual([{ reason: 'Ran out', endListing: true }]);
+    expect(await submitCancellation()).toEqual([
+      { reason: 'Ran out', endListing: true },
+    ]);
   });
 
   it('keeps the listing when that option is unticked', async () => {
     await press('Ran out', 'radio');
     await press(/End the listing too/, 'checkbox');
 
-    expect(await submitCancellation()).toEqual([{ reason: 'Ran out', endListing: false }]);
+    expect(await submitCancellation()).toEqual([
+      { reason: 'Ran out', endListing: false },
+    ]);
   });
 
   it('sends a typed reason, and keeps the listing', async () => {
     await press('Something else', 'radio');
-    await fireEventAsync.changeText(screen.getByLabelText('What happened?'), ' Power cut ');
+    await fireEventAsync.changeText(
+      screen.getByLabelText('What happened?'),
+      ' Power cut ',
+    );
 
-    expect(await submitCancellation()).toEqual([{ reason: 'Power cut', endListing: false }]);
+    expect(await submitCancellation()).toEqual([
+      { reason: 'Power cut', endListing: false },
+    ]);
   });
 
   it("shows the server's refusal", async () => {
@@ -123,7 +150,11 @@ describe('cancelling', () => {
   it('needs a connection', () => {
     act(() => services.network.setOnline(false));
 
-    expect(screen.getByText('Cancelling needs a connection.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Cancel and refund' })).toBeDisabled();
+    expect(
+      screen.getByText('Cancelling needs a connection.'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Cancel and refund' }),
+    ).toBeDisabled();
   });
 });

@@ -1,22 +1,21 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { ApiError } from '@api/errors';
-import { useClock, useNow } from '@api/serverClock';
+import { useNow } from '@api/serverClock';
 import type { PrivateScreenProps } from '@app/navigation/routes';
 import { OfflineBanner } from '@app/OfflineBanner';
 import {
   AppBar,
-  Badge,
   Button,
   EmptyState,
   QueryBoundary,
   ScrollScreen,
 } from '@components/ui';
 import { RefusedActionBanner } from '@features/actionQueue/components/RefusedActionBanner';
-import { formatDate, formatIsoDate } from '@utils/time';
 import { CancelOrderSheet } from '../components/CancelOrderSheet';
 import { HandoverTiles } from '../components/HandoverTiles';
 import { OrderAmounts } from '../components/OrderAmounts';
+import { OrderAppBar } from '../components/OrderAppBar';
 import { OrderFooter } from '../components/OrderFooter';
 import { OrderItemsCard } from '../components/OrderItemsCard';
 import { OrderOutcome } from '../components/OrderOutcome';
@@ -28,16 +27,7 @@ import {
   getMainAction,
   URGENCY_INTERVAL_MS,
 } from '../orderStatus';
-import { formatCustomer, formatStatus } from '../orderText';
 import type { LocalOrder } from '../pendingOrders';
-
-const STATUS_TONES = {
-  placed: 'accent',
-  ready: 'brand',
-  collected: 'brand',
-  cancelled: 'danger',
-  no_show: 'warning',
-} as const;
 
 interface OrderDetailProps {
   order: LocalOrder;
@@ -45,29 +35,16 @@ interface OrderDetailProps {
 }
 
 function OrderDetail({ order, onRefresh }: OrderDetailProps) {
-  const { today } = useClock();
   const now = useNow(URGENCY_INTERVAL_MS);
   const { performAction, isBlockingTaps, pickupCodeSheet } = useMainAction();
   const [isCancelVisible, setIsCancelVisible] = useState(false);
   const action = getMainAction(order, now);
   const canCancel = getAllowedActions(order, now).includes('cancel');
-  const isFromToday = formatIsoDate(order.createdAt) === today;
 
   return (
     <>
       <ScrollScreen
-        header={
-          <AppBar
-            title={formatCustomer(order)}
-            subtitle={isFromToday ? undefined : formatDate(order.createdAt)}
-            trailing={
-              <Badge
-                label={formatStatus(order)}
-                tone={STATUS_TONES[order.status]}
-              />
-            }
-          />
-        }
+        header={<OrderAppBar order={order} />}
         footer={
           action && (
             <OrderFooter

@@ -11,7 +11,9 @@ const FIRST_PAGE = {
 
 it('loads the next page at the end of the list', async () => {
   const secondPage = {
-    items: [createEndedOrder({ id: 'order-2', endedAt: '2027-01-05T20:00:00Z' })],
+    items: [
+      createEndedOrder({ id: 'order-2', endedAt: '2027-01-05T20:00:00Z' }),
+    ],
     nextCursor: null,
   };
   fakeApi.respond('get', '/orders/history', ({ query }) =>
@@ -31,6 +33,8 @@ it('keeps the loaded orders when the next page fails', async () => {
 
   await renderWithProviders(OrderHistoryScreen);
 
-  expect(await screen.findByText("Couldn't load more. Try again")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Couldn't load more. Try again"),
+  ).toBeOnTheScreen();
   expect(screen.getByText('2 × Katsu curry')).toBeOnTheScreen();
 });

@@ -1,10 +1,19 @@
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { useActionReplay } from '@features/actionQueue/hooks/useActionQueue';
 import { useQueueStore } from '@features/actionQueue/queueStore';
 import { createListing, createVendor } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
-import { createEndedOrder, createOrder, createReadyOrder } from '@testing/orderFactories';
+import {
+  createEndedOrder,
+  createOrder,
+  createReadyOrder,
+} from '@testing/orderFactories';
 import { renderWithProviders } from '@testing/renderWithProviders';
 import * as orderSummary from '../components/OrderSummary';
 import { useOrderSync } from '../hooks/useOrderSync';
@@ -134,7 +143,9 @@ describe('Mark collected', () => {
 
     await enterCode('4821');
 
-    expect(getPendingActions()).toMatchObject([{ type: 'collected', pickupCode: '4821' }]);
+    expect(getPendingActions()).toMatchObject([
+      { type: 'collected', pickupCode: '4821' },
+    ]);
   });
 
   it('refuses a wrong code without the server', async () => {
@@ -165,7 +176,9 @@ describe('Mark collected', () => {
 
     await enterCode('7305');
 
-    expect(screen.getByText(/another order: .* for Customer J/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/another order: .* for Customer J/),
+    ).toBeOnTheScreen();
   });
 
   it('closes the keypad when another phone collects the order', async () => {
@@ -184,8 +197,14 @@ describe('Mark collected', () => {
 describe('a card', () => {
   it.each([
     ['Arrived 2 min ago', { arrivedAt: '2027-01-10T19:58:00Z' }],
-    ['Rider arrived 2 min ago', { fulfilment: 'delivery', arrivedAt: '2027-01-10T19:58:00Z' }],
-    ['Delivery · rider on the way', { fulfilment: 'delivery', riderStatus: 'assigned' }],
+    [
+      'Rider arrived 2 min ago',
+      { fulfilment: 'delivery', arrivedAt: '2027-01-10T19:58:00Z' },
+    ],
+    [
+      'Delivery · rider on the way',
+      { fulfilment: 'delivery', riderStatus: 'assigned' },
+    ],
     ['From your live', { source: 'live_link' }],
     ['Due in 10 min', { collectBy: '2027-01-10T20:10:00Z' }],
     ['Overdue · no-show at 21:30', { collectBy: '2027-01-10T19:59:00Z' }],
@@ -203,7 +222,9 @@ describe('a card', () => {
   });
 
   it('offers no action after the no-show deadline', async () => {
-    await renderOrders([createOrder({ noShowDeadline: '2027-01-10T19:59:00Z' })]);
+    await renderOrders([
+      createOrder({ noShowDeadline: '2027-01-10T19:59:00Z' }),
+    ]);
 
     expect(screen.getByText('No-show since 19:59')).toBeOnTheScreen();
     expect(screen.queryByText('Mark ready')).toBeNull();
@@ -214,7 +235,9 @@ describe('a card', () => {
 
     await pressButton(/Katsu curry/);
 
-    expect(onNavigate).toHaveBeenCalledWith('OrderDetail', { orderId: 'order-1' });
+    expect(onNavigate).toHaveBeenCalledWith('OrderDetail', {
+      orderId: 'order-1',
+    });
   });
 });
 
