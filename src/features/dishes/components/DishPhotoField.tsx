@@ -1,9 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import type { Category } from '@api/endpoints/dishes';
+import { PhotoSheet } from '@components/photos/PhotoSheet';
 import { Button, DishImage, Field, Row } from '@components/ui';
 import type { DishPhoto } from '../dishForm';
-import { PhotoSheet } from './PhotoSheet';
 
 interface DishPhotoFieldProps {
   category: Category;
@@ -35,8 +35,11 @@ export function DishPhotoField({
       </Row>
       <PhotoSheet
         isVisible={isSheetVisible}
-        hasPhoto={value !== null}
-        onChange={onChange}
+        title="Dish photo"
+        subtitle="Customers see it beside your listing."
+        limit={1}
+        onAdd={([photo]) => onChange(photo)}
+        onRemove={value === null ? undefined : () => onChange(null)}
         onClose={() => setIsSheetVisible(false)}
       />
     </Field>

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useRef, useState } from 'react';
+
 import { makeStyles } from '@app/theme';
 import { Banner, Button, Sheet, showErrorToast } from '@components/ui';
 import { useServices } from '@services/ServicesContext';
@@ -11,55 +12,70 @@ type CameraState = 'closed' | 'open' | 'denied' | 'unavailable';
 
 const CAMERA_MESSAGES: Partial<Record<CameraState, string>> = {
   denied:
-    "Nowtleft isn't allowed to use the camera. Choose a photo from your library, or allow it in Settings.",
-  unavailable:
-    "The camera isn't available. Choose a photo from your library instead.",
+    "Nowtleft isn't allowed to use the camera. Choose from your library, or allow it in Settings.",
+  unavailable: "The camera isn't available. Choose from your library instead.",
 };
 
 interface PhotoSheetProps {
   isVisible: boolean;
-  hasPhoto: boolean;
-  /** Receives null when the photo is removed. */
-  onChange(photo: LocalPhoto | null): void;
+  title: string;
+  subtitle: string;
+  /** How many more photos `onAdd` accepts. The camera stays open until then. */
+  limit: number;
+  onAdd(photos: LocalPhoto[]): void;
+  /** Adds a "Remove photo" button. */
+  onRemove?(): void;
   onClose(): void;
 }
 
+/** Takes photos with the camera, and falls back to the library without one. */
 export function PhotoSheet({
-  isVisible,
-  hasPhoto,
-  onChange,
+  limit,
+  onAdd,
+  onRemove,
   onClose,
+  ...sheetProps
 }: PhotoSheetProps) {
   const styles = useStyles();
   const { camera, photos } = useServices();
   const cameraRef = useRef<CameraViewHandle>(null);
   const [cameraState, setCameraState] = useState<CameraState>('closed');
+  const [isCapturing, setIsCapturing] = useState(false);
+  const [hasCaptured, setHasCaptured] = useState(false);
   const handleCameraError = useCallback(
     () => setCameraState('unavailable'),
     [],
   );
   const cameraMessage = CAMERA_MESSAGES[cameraState];
 
-  function selectPhoto(photo: LocalPhoto | null): void {
-    onChange(photo);
-    onClose();
+  function showPhotoError(): void {
+    showErrorToast("We couldn't get that photo", 'Please try again.');
   }
 
-  async function acquirePhoto(
-    getPhoto: () => Promise<LocalPhoto | undefined>,
-  ): Promise<void> {
+  async function pickFromLibrary(): Promise<void> {
     try {
-      const photo = await getPhoto();
-      if (photo) {
-        selectPhoto(photo);
+      const pickedPhotos = await photos.pickFromLibrary(limit);
+      if (pickedPhotos.length > 0) {
+        onAdd(pickedPhotos);
+        onClose();
       }
     } catch {
-      showErrorToast("We couldn't get that photo", 'Please try again.');
+      showPhotoError();
     }
   }
 
-  function pickFromLibrary(): Promise<void> {
-    return acquirePhoto(async () => (await photos.pickFromLibrary(1))[0]);
+  async function capturePhoto(): Promise<void> {
+    setIsCapturing(true);
+    const photo = await cameraRef.current?.capturePhoto().catch(showPhotoError);
+    setIsCapturing(false);
+    if (photo) {
+      onAdd([photo]);
+      if (limit > 1) {
+        setHasCaptured(true);
+      } else {
+        onClose();
+      }
+    }
   }
 
   async function openCamera(): Promise<void> {
@@ -71,6 +87,11 @@ export function PhotoSheet({
     }
   }
 
+  function resetState(): void {
+    setCameraState('closed');
+    setHasCaptured(false);
+  }
+
   const footer = (
     <>
       {cameraState === 'closed' && (
@@ -80,22 +101,28 @@ export function PhotoSheet({
         <Button
           label="Capture"
           icon={Camera}
-          onPress={() =>
-            acquirePhoto(async () => cameraRef.current?.capturePhoto())
-          }
+          loading={isCapturing || limit === 0}
+          onPress={capturePhoto}
         />
       )}
-      <Button
-        label="Choose from library"
-        icon={Images}
-        variant={cameraMessage ? 'primary' : 'secondary'}
-        onPress={pickFromLibrary}
-      />
-      {hasPhoto && cameraState !== 'open' && (
+      {cameraState === 'open' && hasCaptured ? (
+        <Button label="Done" variant="secondary" onPress={onClose} />
+      ) : (
+        <Button
+          label="Choose from library"
+          icon={Images}
+          variant={cameraMessage ? 'primary' : 'secondary'}
+          onPress={pickFromLibrary}
+        />
+      )}
+      {onRemove && cameraState !== 'open' && (
         <Button
           label="Remove photo"
           variant="dangerText"
-          onPress={() => selectPhoto(null)}
+          onPress={() => {
+            onRemove();
+            onClose();
+          }}
         />
       )}
     </>
@@ -103,12 +130,10 @@ export function PhotoSheet({
 
   return (
     <Sheet
-      isVisible={isVisible}
-      title="Dish photo"
-      subtitle="Customers see it beside your listing."
+      {...sheetProps}
       footer={footer}
       onClose={onClose}
-      onHidden={() => setCameraState('closed')}
+      onHidden={resetState}
     >
       {cameraState === 'open' && (
         <camera.CameraView
