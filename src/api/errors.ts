@@ -45,10 +45,20 @@ export function convertAxiosError({
   });
 }
 
-/** True for no connection, a timeout or a 5xx response. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** True for the 503 with which a working server reports its provider's outage. */
+export function isPayoutProviderUnavailable(error: unknown): boolean {
+  return hasErrorCode(error, 'payout_provider_unavailable');
+}
+
+/** True for no connection, a timeout or a 5xx caused by the server itself. */
 export function isServerUnavailable(error: unknown): boolean {
   return (
     error instanceof ApiError &&
+    !isPayoutProviderUnavailable(error) &&
     (error.status === null || error.status === 408 || error.status >= 500)
   );
 }
@@ -57,6 +67,7 @@ export function isServerUnavailable(error: unknown): boolean {
 export function isTransientError(error: unknown): boolean {
   return (
     (error instanceof ApiError && error.status === 429) ||
+    isPayoutProviderUnavailable(error) ||
     isServerUnavailable(error)
   );
 }
