@@ -24,7 +24,7 @@ test('opens signed in after a restart with no network', async ({
   await phone.restart();
   await page.getByRole('tab', { name: 'More' }).click();
 
-  await expect(page.getByText(vendor.email)).toBeVisible();
+  await expect(page.getByText(vendor.businessName).last()).toBeVisible();
   await expect(page.getByText('Offline.').last()).toBeVisible();
 });
 
@@ -46,9 +46,13 @@ test('signing out revokes the token', async ({
   vendor,
 }) => {
   await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
 
-  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect

@@ -153,6 +153,9 @@ for (const [name, status] of Object.entries({
 })) {
   test(`blocked by ${name}`, async ({ devApi, phone, capture }) => {
     const page = await phone.open(await devApi.createVendor(status));
+    if (name === 'pending') {
+      await getButton(page, 'Close').click();
+    }
     await getButton(page, 'New listing').click();
     await capture(`new-listing-blocked-${name}`);
   });

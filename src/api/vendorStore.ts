@@ -14,6 +14,12 @@ interface VendorStoreOptions<State> {
   migrate?: (storedState: unknown, storedVersion: number) => State;
 }
 
+const storeNames: string[] = [];
+
+function getStorageKey(name: string, vendorId: string): string {
+  return `${name}:${vendorId}`;
+}
+
 const nullStorage = {
   getItem: () => null,
   setItem: () => {},
@@ -46,7 +52,7 @@ export function createVendorStore<State extends object>({
     store.setState(initialState, true);
     if (vendorId !== null) {
       store.persist.setOptions({
-        name: `${name}:${vendorId}`,
+        name: getStorageKey(name, vendorId),
         storage: createJSONStorage<State>(() => getServices().storage),
       });
       store.persist.rehydrate();
@@ -55,5 +61,13 @@ export function createVendorStore<State extends object>({
 
   loadVendorState(getSession()?.vendorId ?? null);
   subscribeToVendorId(loadVendorState);
+  storeNames.push(name);
   return store;
+}
+
+/** Removes the persisted state of every store for a signed-out `vendorId`. */
+export function eraseVendorStores(vendorId: string): void {
+  storeNames.forEach(name =>
+    getServices().storage.removeItem(getStorageKey(name, vendorId)),
+  );
 }

@@ -4,9 +4,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@api/queryClient';
 import { ToastHost } from '@components/ui';
+import { AppearanceProvider } from '@features/settings/appearance';
 import { ServicesContext } from '@services/ServicesContext';
 import type { Services } from '@services/types';
-import { ThemeProvider } from './theme';
 
 interface AppProvidersProps {
   services: Services;
@@ -19,10 +19,10 @@ export function AppProviders({ services, children }: AppProvidersProps) {
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ThemeProvider appearance="system">
+            <AppearanceProvider>
               {children}
               <ToastHost />
-            </ThemeProvider>
+            </AppearanceProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </QueryClientProvider>

@@ -1,5 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { RefusedActionBanner } from '@features/actionQueue/components/RefusedActionBanner';
+import { UpdateBanner } from '@features/appUpdate/components/UpdateBanner';
 import { OfflineBanner } from './OfflineBanner';
 
 interface StatusBannersProps {
@@ -13,6 +14,7 @@ export function StatusBanners({ bannerStyle }: StatusBannersProps) {
     <>
       <OfflineBanner style={bannerStyle} />
       <RefusedActionBanner style={bannerStyle} />
+      <UpdateBanner style={bannerStyle} />
     </>
   );
 }

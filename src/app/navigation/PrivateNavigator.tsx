@@ -1,20 +1,43 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useVendor } from '@features/auth/hooks/useVendor';
 import { DishesScreen } from '@features/dishes/screens/DishesScreen';
 import { DishFormScreen } from '@features/dishes/screens/DishFormScreen';
 import { NewListingScreen } from '@features/listings/screens/NewListingScreen';
 import { PastListingsScreen } from '@features/listings/screens/PastListingsScreen';
 import { SameAsYesterdayScreen } from '@features/listings/screens/SameAsYesterdayScreen';
 import { LiveModeScreen } from '@features/liveMode/screens/LiveModeScreen';
+import { OnboardingScreen } from '@features/onboarding/screens/OnboardingScreen';
+import { VerificationStatusScreen } from '@features/onboarding/screens/VerificationStatusScreen';
 import { OrderDetailScreen } from '@features/orders/screens/OrderDetailScreen';
 import { OrderHistoryScreen } from '@features/orders/screens/OrderHistoryScreen';
+import { PayoutSetupScreen } from '@features/payoutSetup/screens/PayoutSetupScreen';
+import { AboutScreen } from '@features/settings/screens/AboutScreen';
+import { AccountScreen } from '@features/settings/screens/AccountScreen';
+import { BusinessProfileScreen } from '@features/settings/screens/BusinessProfileScreen';
+import { ChangePasswordScreen } from '@features/settings/screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@features/settings/screens/DeleteAccountScreen';
+import { EditProfileScreen } from '@features/settings/screens/EditProfileScreen';
+import { NotificationSettingsScreen } from '@features/settings/screens/NotificationSettingsScreen';
 import type { PrivateRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<PrivateRoutes>();
 
+const INITIAL_ROUTE_NAMES = {
+  unsubmitted: 'Onboarding',
+  pending: 'VerificationStatus',
+  rejected: 'VerificationStatus',
+  approved: 'Tabs',
+} as const;
+
 export function PrivateNavigator() {
+  const { verificationStatus } = useVendor();
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={INITIAL_ROUTE_NAMES[verificationStatus]}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
@@ -29,6 +52,22 @@ export function PrivateNavigator() {
       <Stack.Screen name="LiveMode" component={LiveModeScreen} />
       <Stack.Screen name="Dishes" component={DishesScreen} />
       <Stack.Screen name="DishForm" component={DishFormScreen} />
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen
+        name="VerificationStatus"
+        component={VerificationStatusScreen}
+      />
+      <Stack.Screen name="PayoutSetup" component={PayoutSetupScreen} />
+      <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+      />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

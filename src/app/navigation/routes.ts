@@ -1,11 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Dish } from '@api/endpoints/dishes';
+import type { CodePurpose } from '@features/auth/validation';
 import type { DraftEdits } from '@features/listings/listingDraft';
 
 export type PublicRoutes = {
   Welcome: undefined;
   SignIn: undefined;
+  EmailEntry: { purpose: CodePurpose; email?: string };
+  CodeEntry: { email: string };
+  ResetPassword: { email: string };
+  CreateAccount: { email: string; code: string };
 };
 
 export type TabRoutes = {
@@ -25,6 +30,16 @@ export type PrivateRoutes = {
   Dishes: undefined;
   /** Edits `dish`, or adds one. With `isForListing`, New listing then selects it. */
   DishForm: { dish?: Dish; name?: string; isForListing?: boolean };
+  Onboarding: undefined;
+  VerificationStatus: undefined;
+  PayoutSetup: undefined;
+  BusinessProfile: undefined;
+  EditProfile: undefined;
+  NotificationSettings: undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
 };
 
 export type PublicScreenProps<Name extends keyof PublicRoutes> =

@@ -31,3 +31,11 @@ export function useVendor(): Vendor {
   }
   return vendor;
 }
+
+/** Resolves once the cached vendor is current, or the refetch has failed. */
+export function refreshVendor(): Promise<void> {
+  return queryClient.refetchQueries({
+    queryKey: vendorQueryOptions.queryKey,
+    exact: true,
+  });
+}

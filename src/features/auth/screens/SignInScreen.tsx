@@ -1,22 +1,25 @@
 import Joi from 'joi';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
-import { spacing } from '@app/theme';
+
+import type { PublicScreenProps } from '@app/navigation/routes';
 import { emailSchema, useForm } from '@components/forms';
-import { AppBar, Button, ScrollScreen, Text, TextField } from '@components/ui';
+import { Button, Divider } from '@components/ui';
+
+import { AuthFormScreen } from '../components/AuthFormScreen';
+import { EmailField } from '../components/EmailField';
+import { PasswordField } from '../components/PasswordField';
 import { useSignIn } from '../hooks/useSignIn';
+import { currentPasswordSchema } from '../validation';
+import type { CodePurpose } from '../validation';
 
 const signInSchema = Joi.object<{ email: string; password: string }>({
   email: emailSchema,
-  password: Joi.string()
-    .required()
-    .messages({ 'string.empty': 'Enter your password.' }),
+  password: currentPasswordSchema,
 });
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: PublicScreenProps<'SignIn'>) {
   const signIn = useSignIn();
   const passwordInputRef = useRef<TextInput>(null);
   const form = useForm({
@@ -26,55 +29,43 @@ export function SignInScreen() {
     onSubmit: credentials => signIn.mutateAsync(credentials),
   });
 
+  function openEmailEntry(purpose: CodePurpose): void {
+    navigation.navigate('EmailEntry', { purpose, email: form.values.email });
+  }
+
   return (
-    <ScrollScreen
-      header={<AppBar />}
-      footer={
-        <Button
-          label="Sign in"
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-      contentStyle={styles.content}
+    <AuthFormScreen
+      title="Welcome back"
+      message="Sign in with your kitchen's email to list meals and take orders."
+      submitLabel="Sign in"
+      form={form}
     >
-      <View style={styles.introduction}>
-        <Text variant="h1">Welcome back</Text>
-        <Text variant="bodyLarge" tone="secondary">
-          Sign in with your kitchen's email to list meals and take orders.
-        </Text>
-      </View>
-      <TextField
+      <EmailField
         {...form.getInputProps('email')}
-        label="Business email"
-        icon={Mail}
-        autoFocus
-        inputMode="email"
-        autoComplete="email"
-        textContentType="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordInputRef.current?.focus()}
       />
-      <TextField
+      <PasswordField
         {...form.getInputProps('password')}
         ref={passwordInputRef}
         label="Password"
-        icon={LockKeyhole}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-    </ScrollScreen>
+      <Button
+        label="Forgotten your password?"
+        variant="text"
+        size="small"
+        onPress={() => openEmailEntry('resetPassword')}
+      />
+      <Divider />
+      <Button
+        label="Email me a code instead"
+        icon={Mail}
+        variant="outline"
+        size="medium"
+        onPress={() => openEmailEntry('signIn')}
+      />
+    </AuthFormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.xl },
-  introduction: { gap: spacing.sm },
-});

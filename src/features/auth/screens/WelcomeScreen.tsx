@@ -59,7 +59,14 @@ export function WelcomeScreen({ navigation }: PublicScreenProps<'Welcome'>) {
         </ScrollView>
         <View style={styles.actions}>
           <Button
+            label="Create an account"
+            onPress={() =>
+              navigation.navigate('EmailEntry', { purpose: 'signUp' })
+            }
+          />
+          <Button
             label="Sign in"
+            variant="secondary"
             onPress={() => navigation.navigate('SignIn')}
           />
         </View>

@@ -1,21 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
-import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import type { Vendor } from '@api/endpoints/vendor';
 import { spacing } from '@app/theme';
 import { Avatar, Badge, Card, Row, Text } from '@components/ui';
-
-const VERIFICATION_BADGES: Record<
-  Vendor['verificationStatus'],
-  ComponentProps<typeof Badge>
-> = {
-  unsubmitted: { label: 'Not verified yet', tone: 'neutral' },
-  pending: { label: 'In review', tone: 'warning', icon: Clock },
-  approved: { label: 'Verified', tone: 'brand', icon: CircleCheck },
-  rejected: { label: 'Needs changes', tone: 'danger', icon: CircleAlert },
-};
+import { VerificationBadge } from '@features/onboarding/components/VerificationBadge';
 
 interface ProfileCardProps {
   vendor: Vendor;
@@ -31,7 +19,7 @@ export function ProfileCard({ vendor }: ProfileCardProps) {
         <View style={styles.details}>
           <Text variant="h3">{name}</Text>
           <Row wrap gap="sm">
-            <Badge {...VERIFICATION_BADGES[vendor.verificationStatus]} />
+            <VerificationBadge status={vendor.verificationStatus} />
             {vendor.hygieneRating !== null && (
               <Badge label={`Hygiene ${vendor.hygieneRating}`} />
             )}

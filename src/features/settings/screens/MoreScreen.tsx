@@ -1,17 +1,15 @@
-import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
 import { queryClient } from '@api/queryClient';
 import { StatusBanners } from '@app/StatusBanners';
-import { ListCard, ListRow, ScrollScreen, TabHeader } from '@components/ui';
-import { SignOutSheet } from '@features/auth/components/SignOutSheet';
+import { ListCard, ScrollScreen, TabHeader } from '@components/ui';
 import { useVendor } from '@features/auth/hooks/useVendor';
 import { DishesRow } from '@features/dishes/components/DishesRow';
 import { LiveModeRow } from '@features/liveMode/components/LiveModeRow';
 import { ProfileCard } from '../components/ProfileCard';
+import { SettingsSection } from '../components/SettingsSection';
+import { SetupCard } from '../components/SetupCard';
 
 export function MoreScreen() {
   const vendor = useVendor();
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
     <ScrollScreen
@@ -20,24 +18,12 @@ export function MoreScreen() {
     >
       <ProfileCard vendor={vendor} />
       <StatusBanners />
+      <SetupCard vendor={vendor} />
       <ListCard>
         <DishesRow />
         <LiveModeRow />
       </ListCard>
-      <ListCard>
-        <ListRow
-          title="Sign out"
-          subtitle={vendor.email}
-          icon={LogOut}
-          tone="danger"
-          hasChevron={false}
-          onPress={() => setIsSignOutVisible(true)}
-        />
-      </ListCard>
-      <SignOutSheet
-        isVisible={isSignOutVisible}
-        onClose={() => setIsSignOutVisible(false)}
-      />
+      <SettingsSection />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,66 @@
+import Joi from 'joi';
+
+import type { Reauthentication } from '@api/endpoints/auth';
+import type { PrivateScreenProps } from '@app/navigation/routes';
+import { DiscardChangesSheet, useForm, useLeaveGuard } from '@components/forms';
+import { showSuccessToast } from '@components/ui';
+import { AuthFormScreen } from '@features/auth/components/AuthFormScreen';
+import { PasswordField } from '@features/auth/components/PasswordField';
+import { ReauthenticationField } from '@features/auth/components/ReauthenticationField';
+import { useChangePassword } from '@features/auth/hooks/usePassword';
+import { useVendor } from '@features/auth/hooks/useVendor';
+import {
+  createInitialProof,
+  newPasswordSchema,
+  PROOF_FIELD_NAMES,
+  proofSchema,
+} from '@features/auth/validation';
+
+const schema = Joi.object<{ proof: Reauthentication; password: string }>({
+  proof: proofSchema,
+  password: newPasswordSchema,
+});
+
+export function ChangePasswordScreen({
+  navigation,
+}: PrivateScreenProps<'ChangePassword'>) {
+  const { hasPassword } = useVendor();
+  const changePassword = useChangePassword();
+  const form = useForm({
+    initialValues: { proof: createInitialProof(hasPassword), password: '' },
+    schema,
+    serverFieldNames: PROOF_FIELD_NAMES,
+    onSubmit: async ({ proof, password }) => {
+      await changePassword.mutateAsync({ ...proof, password });
+      showSuccessToast('Password saved');
+      guard.allowLeave();
+      navigation.goBack();
+    },
+  });
+  const guard = useLeaveGuard(form.values.password !== '');
+
+  return (
+    <AuthFormScreen
+      title={hasPassword ? 'Change your password' : 'Add a password'}
+      message="This phone stays signed in. Any others will need to sign in again."
+      submitLabel="Save password"
+      form={form}
+    >
+      <PasswordField
+        {...form.getInputProps('password')}
+        label="New password"
+        isNew
+        returnKeyType="done"
+      />
+      <ReauthenticationField
+        value={form.values.proof}
+        error={form.getError('proof')}
+        onChange={proof =>
+          form.resetForm({ values: { ...form.values, proof } })
+        }
+        onSubmit={form.submit}
+      />
+      <DiscardChangesSheet guard={guard} />
+    </AuthFormScreen>
+  );
+}
