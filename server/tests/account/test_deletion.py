@@ -4,9 +4,11 @@ from io import BytesIO
 import pytest
 from sqlalchemy import select
 
+from dev.tasks import run_periodic_jobs
 from nowtleft.database import db
 from nowtleft.orders.models import Order, OrderStatus
 from nowtleft.photos.storage import get_file_system
+from nowtleft.statements.models import Statement
 from tests.account_actions import get_field_names, post_verification, request_code
 from tests.clients import create_vendor_client, run_concurrently
 from tests.factories import create_dish, create_listing, create_order, create_vendor, reload_row
@@ -134,6 +136,19 @@ def test_deletion_keeps_order_amounts(vendor_client, listing):
         45,
         405,
     )
+
+
+def test_deletion_after_the_payout_keeps_the_statement(vendor_client, order, clock):
+    post_ready(vendor_client, order)
+    post_collected(vendor_client, order)
+    clock.advance(days=7)
+    run_periodic_jobs()
+
+    response = delete_account(vendor_client)
+
+    statement = db.session.query(Statement).filter(Statement.order_count > 0).one()
+    assert response.status_code == 204
+    assert (statement.net_pence, [line.gross_pence for line in statement.lines]) == (405, [450])
 
 
 def test_deletion_leaves_other_vendors_alone(vendor_client):
