@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Unsubscribe } from '@services/types';
 
 export type ConnectionStatus = 'connected' | 'reconnecting' | 'offline';
 
@@ -31,4 +32,17 @@ export function getConnectionStatus(): ConnectionStatus {
 
 export function useConnectionStatus(): ConnectionStatus {
   return useConnectionStore(selectConnectionStatus);
+}
+
+/** Calls `listener` when the network, the server or the socket works again. */
+export function subscribeToRecovery(listener: () => void): Unsubscribe {
+  return useConnectionStore.subscribe((state, previous) => {
+    if (
+      (state.isNetworkOnline && !previous.isNetworkOnline) ||
+      (state.isServerAvailable && !previous.isServerAvailable) ||
+      (!state.hasSocketFailed && previous.hasSocketFailed)
+    ) {
+      listener();
+    }
+  });
 }

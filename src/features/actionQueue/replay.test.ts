@@ -15,11 +15,6 @@ const TARGET = { orderId: 'order-1', orderLabel: '1 × Pie for Customer S' };
 let services;
 let stopReplay;
 
-function restartReplay() {
-  stopReplay();
-  stopReplay = startReplay();
-}
-
 function getPendingTypes() {
   return useQueueStore.getState().pendingActions.map(({ type }) => type);
 }
@@ -29,11 +24,12 @@ function countReadyRequests() {
 }
 
 async function signIn(vendorId) {
+  stopReplay();
   await completeSignIn({
     token: 'new',
     vendor: createVendor({ id: vendorId }),
   });
-  restartReplay();
+  stopReplay = startReplay();
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -165,11 +161,12 @@ it('replays after a restart', async () => {
   fakeApi.setReachable(false);
   enqueueAction({ type: 'ready', ...TARGET });
   await jest.advanceTimersByTimeAsync(0);
+  stopReplay();
   stopTestApi();
   fakeApi.setReachable(true);
 
   await startTestApi({ services, vendor: null });
-  restartReplay();
+  stopReplay = startReplay();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(countReadyRequests()).toBe(1);

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { getConnectionStatus, useConnectionStore } from '@api/connectionStatus';
+import { subscribeToRecovery } from '@api/connectionStatus';
 import { getErrorMessage, isRefusal } from '@api/errors';
 import { getSession } from '@api/session';
 import type { Unsubscribe } from '@services/types';
@@ -36,7 +36,6 @@ export function startReplay(): Unsubscribe {
   let isStopped = false;
   let isSending = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let connectionStatus = getConnectionStatus();
 
   function isActive(): boolean {
     return !isStopped && getSession()?.vendorId === vendorId;
@@ -88,19 +87,15 @@ export function startReplay(): Unsubscribe {
     }
   }
 
-  function handleConnectionChange(): void {
-    const previousStatus = connectionStatus;
-    connectionStatus = getConnectionStatus();
-    if (connectionStatus === 'connected' && previousStatus !== 'connected') {
-      useReplayStore.setState({ failureCount: 0 });
-      sendNextAction();
-    }
+  function retryNow(): void {
+    useReplayStore.setState({ failureCount: 0 });
+    sendNextAction();
   }
 
   const subscriptions = [
     // Settling an action also changes the store, which sends the next one.
     useQueueStore.subscribe(sendNextAction),
-    useConnectionStore.subscribe(handleConnectionChange),
+    subscribeToRecovery(retryNow),
   ];
   sendNextAction();
 

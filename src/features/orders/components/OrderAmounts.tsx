@@ -11,7 +11,7 @@ export function OrderAmounts({ order }: OrderAmountsProps) {
   const sale = formatPence(order.itemTotalPence);
   if (!isOrderOpen(order) && order.payableAt === null) {
     return (
-      <Card>
+      <Card role="group" aria-label="Amounts">
         <AmountRow label="Order value" amount={sale} />
         <Divider />
         <AmountRow label="You earn" amount={formatPence(0)} isTotal />
@@ -20,7 +20,7 @@ export function OrderAmounts({ order }: OrderAmountsProps) {
   }
 
   return (
-    <Card>
+    <Card role="group" aria-label="Amounts">
       <AmountSummary
         grossLabel="Sale"
         gross={sale}

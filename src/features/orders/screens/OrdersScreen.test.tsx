@@ -38,13 +38,14 @@ async function renderOrders(items, options) {
   return result;
 }
 
-function pressButton(name) {
-  return fireEventAsync.press(screen.getAllByRole('button', { name })[0]);
+function pressButton(label) {
+  return fireEventAsync.press(screen.getAllByText(label)[0]);
 }
 
 async function enterCode(code) {
   for (const digit of code) {
-    await pressButton(digit);
+    // The keypad comes after the entered digits and the list's counts.
+    await fireEventAsync.press(screen.getAllByText(digit).at(-1));
   }
 }
 
