@@ -1,27 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { createDish, createListing } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { getListingItem, openCustomerPanel } from './support/simulator';
 
 test.use({ apiWorkerCount: 2 });
-
-/** Opens the simulator, and returns its customer panel once it has subscribed. */
-async function openCustomerPanel(
-  page: Page,
-  apiUrl: string,
-  location: string,
-): Promise<Locator> {
-  await page.goto(`${apiUrl}/dev`);
-  const panel = page.getByRole('region', { name: 'Nearby customer' });
-  await expect(panel.getByRole('list')).toHaveAttribute('aria-busy', 'false');
-  await panel.getByLabel('Location').selectOption({ label: location });
-  await expect(panel.getByRole('list')).toHaveAttribute('aria-busy', 'false');
-  return panel;
-}
-
-function getListingItem(panel: Locator, dishName: string): Locator {
-  return panel.getByRole('listitem').filter({ hasText: dishName });
-}
 
 test('a posted listing appears without a refresh, in its own city only', async ({
   context,

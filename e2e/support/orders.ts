@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { components } from '@api/schema';
 
-import type { ApiClient } from './api';
+import type { ApiClient, TestVendor } from './api';
 
 type Schemas = components['schemas'];
 
@@ -59,4 +59,26 @@ export async function markCollected(
     await enterPickupCode(page, order.pickupCode);
     await expect(page.getByText('Ask for their pickup code')).toBeHidden();
   }
+}
+
+/** Matches the header of an Orders group, such as New, while it counts `count` orders. */
+export function getOrderGroup(
+  page: Page,
+  title: string,
+  count: number,
+): Locator {
+  return page
+    .getByRole('heading', { name: title, exact: true })
+    .locator('..')
+    .getByText(String(count), { exact: true });
+}
+
+export async function fetchTimeline(
+  vendor: TestVendor,
+  order: TestOrder,
+): Promise<string[]> {
+  const { timeline }: Schemas['Order'] = await vendor.api.get(
+    `/orders/${order.id}`,
+  );
+  return timeline.map(entry => entry.type);
 }

@@ -1,0 +1,176 @@
+import { createListing } from './support/factories';
+import { expect, test as base } from './support/fixtures';
+import {
+  getButton,
+  getListingCard,
+  openDishes,
+  openListings,
+} from './support/listings';
+import {
+  fetchTimeline,
+  getOrderCard,
+  getOrderGroup,
+  markCollected,
+  markReady,
+  openOrder,
+  placeOrder,
+} from './support/orders';
+import type { TestOrder } from './support/orders';
+
+const COLLECTED_TIMELINE = ['placed', 'ready', 'collected'];
+
+const test = base.extend<{ order: TestOrder }>({
+  /** A new order that `phone` has loaded. Its window ends at 21:30. */
+  order: async ({ vendor, platformApi, phone }, use) => {
+    const order = await placeOrder(platformApi, await createListing(vendor));
+    const page = await phone.open(vendor);
+    await expect(getOrderCard(page, order)).toBeVisible();
+    await expect(page.getByLabel('Still for sale: 4')).toBeVisible();
+    await use(order);
+  },
+});
+
+test('orders, listings and dishes open on a cold start with no network', async ({
+  page,
+  phone,
+  order,
+}) => {
+  await phone.goOffline();
+
+  await phone.restart();
+
+  await expect(page.getByText('Offline.')).toBeVisible();
+  await openOrder(page, order);
+  await expect(page.getByText(order.pickupCode, { exact: true })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openListings(page);
+  await expect(getListingCard(page, 'Katsu curry')).toBeVisible();
+  await openDishes(page);
+  await expect(getButton(page, /^Katsu curry/)).toBeVisible();
+});
+
+test('offline actions survive a restart and arrive once, in order', async ({
+  page,
+  phone,
+  vendor,
+  order,
+}) => {
+  await phone.goOffline();
+  await markReady(page, order);
+  await markCollected(page, order);
+  await phone.restart();
+  await expect(page.getByText('2 taps will send')).toBeVisible();
+  await expect(getOrderCard(page, order)).toContainText('Waiting to send');
+  await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
+  const answeredActions: string[] = [];
+  page.on('response', response => {
+    const action = response.url().match(/\/(ready|collected)$/)?.[1];
+    if (action && response.request().method() === 'POST') {
+      answeredActions.push(action);
+    }
+  });
+
+  await phone.goOnline();
+
+  await expect(page.getByText('Offline.')).toBeHidden();
+  await expect.poll(() => answeredActions).toEqual(['ready', 'collected']);
+  expect(await fetchTimeline(vendor, order)).toEqual(COLLECTED_TIMELINE);
+  await expect(page.getByText('Waiting to send')).toBeHidden();
+});
+
+test('a late replay corrects a no-show, and the vendor is paid', async ({
+  page,
+  phone,
+  vendor,
+  devApi,
+  order,
+}) => {
+  await phone.goOffline();
+  await markReady(page, order);
+  await markCollected(page, order);
+  await devApi.setClock('2027-06-09T22:30:00+01:00');
+  await devApi.runJobs();
+  expect(await fetchTimeline(vendor, order)).toEqual(['placed', 'no_show']);
+
+  await phone.goOnline();
+
+  await expect
+    .poll(() => vendor.api.get(`/orders/${order.id}`))
+    .toMatchObject({ status: 'collected', payableAt: expect.any(String) });
+  await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
+  await openOrder(page, order);
+  await expect(page.getByText('No-show corrected')).toBeVisible();
+});
+
+test('a refused replay is explained, and the next action still arrives', async ({
+  page,
+  phone,
+  vendor,
+  platformApi,
+  order,
+}) => {
+  const nextOrder = await placeOrder(platformApi, await createListing(vendor), {
+    customerInitial: 'M',
+  });
+  await expect(getOrderGroup(page, 'New', 2)).toBeVisible();
+  await phone.goOffline();
+  await markReady(page, order);
+  await markReady(page, nextOrder);
+  await vendor.api.post(`/orders/${order.id}/cancel`, { reason: 'Ran out' });
+
+  await phone.goOnline();
+
+  await expect
+    .poll(() => fetchTimeline(vendor, nextOrder))
+    .toEqual(['placed', 'ready']);
+  await expect(getOrderCard(page, order)).toContainText('Cancelled');
+  await phone.restart();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'Katsu curry' }),
+  ).toHaveText(
+    "1 × Katsu curry for Customer S wasn't marked ready. This order was cancelled.",
+  );
+});
+
+test('a tap during a server outage is sent when it ends', async ({
+  page,
+  phone,
+  vendor,
+  order,
+}) => {
+  const endOutage = await phone.failRequests('POST', /\/ready$/);
+  await markReady(page, order);
+  await expect(getOrderCard(page, order)).toContainText('Waiting to send');
+
+  await endOutage();
+
+  await expect
+    .poll(() => fetchTimeline(vendor, order))
+    .toEqual(['placed', 'ready']);
+});
+
+test('two phones that act on one order converge', async ({
+  page,
+  phone,
+  secondPhone,
+  vendor,
+  order,
+}) => {
+  const secondPage = await secondPhone.open(vendor);
+  await phone.goOffline();
+  await markReady(page, order);
+  await markReady(secondPage, order);
+  await markCollected(page, order);
+  await expect.poll(() => fetchTimeline(vendor, order)).toContain('ready');
+
+  await phone.goOnline();
+
+  for (const eachPage of [page, secondPage]) {
+    await expect(getOrderCard(eachPage, order)).toContainText('Collected');
+    await expect(eachPage.getByLabel('Earned today: £4.05')).toBeVisible();
+    await expect(eachPage.getByText('Waiting to send')).toBeHidden();
+  }
+  expect((await fetchTimeline(vendor, order)).sort()).toEqual(
+    [...COLLECTED_TIMELINE].sort(),
+  );
+});
