@@ -64,7 +64,8 @@ module.exports = {
     '/coverage/',
     '/ios/',
     '/playwright-report/',
-    '/server/',
+    '/server/.venv/',
+    '/server/var/',
     '/src/api/schema.d.ts',
     '/test-results/',
     '/vendor/',
@@ -93,7 +94,7 @@ module.exports = {
       rules: restrictSyntax(WEB_BRANCH),
     },
     {
-      files: ['dev/**', 'e2e/**'],
+      files: ['dev/**', 'e2e/**', 'server/**'],
       env: { browser: true, node: true },
     },
     {

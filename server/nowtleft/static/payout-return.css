@@ -1,1 +1,5 @@
-main.card { width: min(100% - 40px, 440px); margin: 24px auto; padding: 24px; }
+main.card {
+  width: min(100% - 40px, 440px);
+  margin: 24px auto;
+  padding: 24px;
+}

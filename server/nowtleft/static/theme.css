@@ -41,9 +41,17 @@
   --live-gradient: linear-gradient(135deg, #d62a60, #8f1650);
 }
 
-* { box-sizing: border-box; margin: 0; }
-[hidden] { display: none !important; }
-:focus-visible { outline: 3px solid var(--brand-text); outline-offset: 2px; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+[hidden] {
+  display: none !important;
+}
+:focus-visible {
+  outline: 3px solid var(--brand-text);
+  outline-offset: 2px;
+}
 
 body {
   background: var(--page);
@@ -52,20 +60,62 @@ body {
   overflow-wrap: anywhere;
 }
 
-h1 { font-size: 1.625rem; font-weight: 800; line-height: 1.23; letter-spacing: -0.02em; }
-h2 { font-size: 1.25rem; font-weight: 700; line-height: 1.3; letter-spacing: -0.01em; }
-h3 { font-size: 1.125rem; font-weight: 700; line-height: 1.33; }
-a { color: var(--brand-text); }
+h1 {
+  font-size: 1.625rem;
+  font-weight: 800;
+  line-height: 1.23;
+  letter-spacing: -0.02em;
+}
+h2 {
+  font-size: 1.25rem;
+  font-weight: 700;
+  line-height: 1.3;
+  letter-spacing: -0.01em;
+}
+h3 {
+  font-size: 1.125rem;
+  font-weight: 700;
+  line-height: 1.33;
+}
+a {
+  color: var(--brand-text);
+}
 
-.title { font-weight: 600; }
-.muted { color: var(--text-secondary); font-size: 0.875rem; }
-.wordmark { font-size: 1.375rem; font-weight: 800; letter-spacing: -0.03em; }
-.wordmark::after { content: '.'; color: var(--accent); }
+.title {
+  font-weight: 600;
+}
+.muted {
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+}
+.wordmark {
+  font-size: 1.375rem;
+  font-weight: 800;
+  letter-spacing: -0.03em;
+}
+.wordmark::after {
+  content: '.';
+  color: var(--accent);
+}
 
-.stack { display: flex; flex-direction: column; gap: 12px; }
-.row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; }
-.spread { justify-content: space-between; }
-.grow { flex: 1; min-width: 0; }
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
+.spread {
+  justify-content: space-between;
+}
+.grow {
+  flex: 1;
+  min-width: 0;
+}
 
 .header {
   padding: 20px 20px 24px;
@@ -98,7 +148,9 @@ a { color: var(--brand-text); }
   cursor: pointer;
 }
 
-.button:active { transform: scale(0.97); }
+.button:active {
+  transform: scale(0.97);
+}
 
 .badge {
   display: inline-block;
@@ -111,12 +163,30 @@ a { color: var(--brand-text); }
   line-height: 1.38;
 }
 
-.brand { background: var(--brand-tint); color: var(--brand-text); }
-.accent { background: var(--accent); color: var(--on-accent); }
-.warning { background: var(--warning-tint); color: var(--warning-text); }
-.danger { background: var(--danger-tint); color: var(--danger-text); }
-.info { background: var(--info-tint); color: var(--info-text); }
-.live { background: var(--live-tint); color: var(--live-text); }
+.brand {
+  background: var(--brand-tint);
+  color: var(--brand-text);
+}
+.accent {
+  background: var(--accent);
+  color: var(--on-accent);
+}
+.warning {
+  background: var(--warning-tint);
+  color: var(--warning-text);
+}
+.danger {
+  background: var(--danger-tint);
+  color: var(--danger-text);
+}
+.info {
+  background: var(--info-tint);
+  color: var(--info-text);
+}
+.live {
+  background: var(--live-tint);
+  color: var(--live-text);
+}
 
 .dish-image {
   flex: none;
@@ -127,17 +197,39 @@ a { color: var(--brand-text); }
   object-fit: cover;
 }
 
-.dish-image[data-art] { padding: calc(var(--size, 56px) * 0.15); }
-[data-art='main'] { --tint: #ffebd6; }
-[data-art='small_plate'] { --tint: #fdf0dc; }
-[data-art='bakery'] { --tint: #fbebd9; }
-[data-art='pastry'] { --tint: #fff3d1; }
-[data-art='sushi'] { --tint: #ffe4e1; }
-[data-art='salad'] { --tint: #dff5e3; }
-[data-art='sandwich'] { --tint: #f1f6d8; }
-[data-art='deli'] { --tint: #fff6cf; }
-[data-art='soup'] { --tint: #e6eefb; }
-[data-art='catering'] { --tint: #fce5da; }
+.dish-image[data-art] {
+  padding: calc(var(--size, 56px) * 0.15);
+}
+[data-art='main'] {
+  --tint: #ffebd6;
+}
+[data-art='small_plate'] {
+  --tint: #fdf0dc;
+}
+[data-art='bakery'] {
+  --tint: #fbebd9;
+}
+[data-art='pastry'] {
+  --tint: #fff3d1;
+}
+[data-art='sushi'] {
+  --tint: #ffe4e1;
+}
+[data-art='salad'] {
+  --tint: #dff5e3;
+}
+[data-art='sandwich'] {
+  --tint: #f1f6d8;
+}
+[data-art='deli'] {
+  --tint: #fff6cf;
+}
+[data-art='soup'] {
+  --tint: #e6eefb;
+}
+[data-art='catering'] {
+  --tint: #fce5da;
+}
 
 @media (prefers-color-scheme: dark) {
   :root {
@@ -159,5 +251,7 @@ a { color: var(--brand-text); }
     --live-tint: #3d1524;
   }
 
-  .dish-image { background: var(--surface-inset); }
+  .dish-image {
+    background: var(--surface-inset);
+  }
 }

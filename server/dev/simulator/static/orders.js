@@ -23,7 +23,10 @@ const listeners = [];
 
 function getVendor(vendorId) {
   if (!vendorRequestsById.has(vendorId)) {
-    vendorRequestsById.set(vendorId, callApi('GET', `/dev/vendors/${vendorId}`));
+    vendorRequestsById.set(
+      vendorId,
+      callApi('GET', `/dev/vendors/${vendorId}`),
+    );
   }
   return vendorRequestsById.get(vendorId);
 }

@@ -83,7 +83,10 @@ export default function initPanel(root) {
     storeListings([listing]);
     const item = list.querySelector('[data-updated]');
     if (item) {
-      list.scrollTo({ top: item.offsetTop - list.offsetTop, behavior: 'smooth' });
+      list.scrollTo({
+        top: item.offsetTop - list.offsetTop,
+        behavior: 'smooth',
+      });
     }
   });
   socket.on('connect', loadListings);
