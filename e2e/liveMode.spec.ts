@@ -114,5 +114,7 @@ test('the live page follows featured listings, portions and closing without a re
 
   await vendor.api.delete(`/live/${session.token}`);
   await page.clock.fastForward('05');
-  await expect(page.getByRole('heading')).toHaveText('No longer available');
+  await expect(
+    page.getByRole('heading', { name: 'No longer available' }),
+  ).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import type { ApiClient, TestVendor } from '../support/api';
-import { createDish, createListing } from '../support/factories';
+import type { TestVendor } from '../support/api';
+import { createDish, createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { createLiveSession, openLiveModeScreen } from '../support/liveMode';
 
@@ -27,20 +27,6 @@ async function createMenu(vendor: TestVendor) {
   ];
 }
 
-function placeLiveOrder(
-  platformApi: ApiClient,
-  listingId: string,
-  liveToken: string,
-) {
-  return platformApi.post('/platform/orders', {
-    listingId,
-    liveToken,
-    quantity: 1,
-    fulfilment: 'collect',
-    customerInitial: 'S',
-  });
-}
-
 test('Live mode before it is on', async ({ phone, vendor, capture }) => {
   const page = await phone.open(vendor);
   await openLiveModeScreen(page);
@@ -61,7 +47,7 @@ test('Live mode while it is on', async ({
   const [curry, sushi] = await createMenu(vendor);
   const { token } = await createLiveSession(vendor, [curry, sushi]);
   for (const listing of [curry, curry, sushi]) {
-    const order = await placeLiveOrder(platformApi, listing.id, token);
+    const order = await placeOrder(platformApi, listing, { liveToken: token });
     await vendor.api.post(`/orders/${order.id}/ready`);
   }
   const page = await phone.open(vendor);
@@ -98,7 +84,7 @@ test('live page', async ({ page, vendor, platformApi, capture }) => {
   const [curry, sushi, soup] = await createMenu(vendor);
   const { token, url } = await createLiveSession(vendor, [curry, sushi, soup]);
   for (const listing of [curry, curry, sushi]) {
-    await placeLiveOrder(platformApi, listing.id, token);
+    await placeOrder(platformApi, listing, { liveToken: token });
   }
   await page.goto(url);
   await capture('live-page', { height: 1200 });

@@ -1,6 +1,5 @@
 from datetime import timedelta
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
@@ -8,6 +7,7 @@ from dev.tasks import run_periodic_jobs
 from nowtleft.listings.models import ListingStatus
 from tests.clients import create_vendor_client, run_concurrently
 from tests.factories import create_listing, create_vendor, reload_row
+from tests.order_actions import post_order
 
 
 def get_session(vendor_client):
@@ -17,18 +17,6 @@ def get_session(vendor_client):
 def change_featured(vendor_client, session, *listings):
     body = {"listingIds": [str(listing.id) for listing in listings]}
     return vendor_client.patch(f"/live/{session['token']}", json=body)
-
-
-def place_order(platform_client, listing, live_token, idempotency_key=None, quantity=1):
-    body = {
-        "listingId": str(listing.id),
-        "quantity": quantity,
-        "fulfilment": "collect",
-        "customerInitial": "S",
-        "liveToken": live_token,
-    }
-    headers = {"Idempotency-Key": idempotency_key or uuid4().hex}
-    return platform_client.post("/platform/orders", json=body, headers=headers)
 
 
 def get_refusal(response):
@@ -181,14 +169,14 @@ def test_expired_link_is_not_reused_before_the_expiry_job_runs(
 
 
 def test_live_order_raises_the_count_on_the_phone(platform_client, vendor_socket, session, listing):
-    place_order(platform_client, listing, session["token"], quantity=2)
+    post_order(platform_client, listing, liveToken=session["token"], quantity=2)
 
     assert vendor_socket.get_payloads("live:update")[-1]["orderCount"] == 1
 
 
 def test_repeated_live_order_counts_once(platform_client, vendor_client, session, listing):
     for _ in range(2):
-        place_order(platform_client, listing, session["token"], idempotency_key="same")
+        post_order(platform_client, listing, liveToken=session["token"], idempotency_key="same")
 
     assert get_session(vendor_client)["orderCount"] == 1
 
@@ -199,7 +187,9 @@ def test_concurrent_live_orders_count_only_those_placed(
     listings = [create_listing(vendor, quantity=3) for _ in range(2)]
     token = open_session(*listings).json["token"]
 
-    run_concurrently([partial(place_order, platform_client, each, token) for each in listings * 5])
+    run_concurrently(
+        [partial(post_order, platform_client, each, liveToken=token) for each in listings * 5]
+    )
 
     assert get_session(vendor_client)["orderCount"] == 6
 
@@ -210,13 +200,13 @@ def test_closed_link_places_no_order(
     vendor_client.delete(f"/live/{session['token']}")
     open_session(listing)
 
-    response = place_order(platform_client, listing, session["token"])
+    response = post_order(platform_client, listing, liveToken=session["token"])
 
     assert get_refusal(response) == (409, "live_link_closed")
     assert reload_row(listing).sold_count == 0
 
 
 def test_link_places_no_order_for_an_unfeatured_listing(vendor, platform_client, session):
-    response = place_order(platform_client, create_listing(vendor), session["token"])
+    response = post_order(platform_client, create_listing(vendor), liveToken=session["token"])
 
     assert get_refusal(response) == (409, "listing_not_featured")

@@ -8,6 +8,7 @@ from nowtleft.vendors.models import VerificationStatus
 from nowtleft.vendors.service import update_vendor
 from tests.clients import create_vendor_client
 from tests.factories import create_dish, create_listing, create_vendor
+from tests.order_actions import post_order
 from tests.positions import HULL, LEEDS, choose_position
 
 
@@ -40,15 +41,9 @@ def test_posted_listing_arrives_once_in_the_shape_of_the_query(client, vendor, s
 def test_sales_and_selling_out_arrive(vendor, platform_client, subscribe):
     listing = create_listing(vendor, quantity=2)
     socket = subscribe(LEEDS)
-    body = {
-        "listingId": str(listing.id),
-        "quantity": 1,
-        "fulfilment": "collect",
-        "customerInitial": "S",
-    }
 
-    for key in ("first", "second"):
-        platform_client.post("/platform/orders", json=body, headers={"Idempotency-Key": key})
+    for _ in range(2):
+        post_order(platform_client, listing)
 
     assert get_updates(socket, "status", "availableCount") == [("live", 1), ("sold_out", 0)]
 
