@@ -406,6 +406,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'ended'"),
     )
     op.create_index(
+        "ix_listings_unended_by_vendor",
+        "listings",
+        ["vendor_id", "window_end"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'ended'"),
+    )
+    op.create_index(
         op.f("ix_listings_vendor_id_window_end_id"),
         "listings",
         ["vendor_id", "window_end", "id"],
@@ -793,6 +800,11 @@ def downgrade() -> None:
     )
     op.drop_table("payout_attempts")
     op.drop_index(op.f("ix_listings_vendor_id_window_end_id"), table_name="listings")
+    op.drop_index(
+        "ix_listings_unended_by_vendor",
+        table_name="listings",
+        postgresql_where=sa.text("status <> 'ended'"),
+    )
     op.drop_index(
         "ix_listings_unended", table_name="listings", postgresql_where=sa.text("status <> 'ended'")
     )

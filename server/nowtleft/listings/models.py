@@ -23,6 +23,12 @@ class Listing(Model):
         CheckConstraint("sold_count BETWEEN 0 AND quantity", name="sold_count_within_quantity"),
         UniqueConstraint("vendor_id", "idempotency_key", "batch_index"),
         Index(None, "vendor_id", "window_end", "id"),
+        Index(
+            "ix_listings_unended_by_vendor",
+            "vendor_id",
+            "window_end",
+            postgresql_where=text("status <> 'ended'"),
+        ),
         Index("ix_listings_unended", "window_end", postgresql_where=text("status <> 'ended'")),
     )
 

@@ -3,7 +3,7 @@
 The GiST index on vendor positions orders by flat distance in degrees, which is not great-circle
 order. So a first statement takes any page-full of close listings from the index, and the farthest
 of them bounds the page. A second statement sorts exactly within that bound. Neither reads listings
-that lie farther out or that ended on an earlier day.
+that lie farther out or that have ended.
 """
 
 from collections.abc import Sequence
@@ -21,7 +21,7 @@ from nowtleft.database import db
 from nowtleft.dishes.models import Allergen, DietaryTag, Dish
 from nowtleft.errors import NotFoundError
 from nowtleft.geography import EARTH_RADIUS_KM, Coordinates, calculate_bounding_box
-from nowtleft.listings.models import Listing, ListingFulfilment, ListingStatus
+from nowtleft.listings.models import IS_UNENDED, Listing, ListingFulfilment, ListingStatus
 from nowtleft.vendors.models import VENDOR_POSITION, Vendor, VerificationStatus
 
 ROUNDING_MARGIN_KM = 0.001
@@ -74,16 +74,24 @@ def build_vendor_condition(origin: Coordinates, radius_km: float) -> ColumnEleme
     return and_(IS_APPROVED, VENDOR_POSITION.bool_op("<@")(func.box(*corners)))
 
 
+def build_dish_condition(query: NearbyQuery) -> ColumnElement[bool]:
+    """Return a scalar subquery, because with EXISTS PostgreSQL may scan every dish."""
+    is_match = and_(
+        ~Dish.allergens.overlap(query.excluded_allergens),
+        *(
+            Dish.dietary_tags.overlap(SATISFYING_TAGS.get(tag, [tag]))
+            for tag in sorted(set(query.dietary_tags))
+        ),
+    )
+    return select(is_match).where(Dish.id == Listing.dish_id).correlate(Listing).scalar_subquery()
+
+
 def build_listing_conditions(
     query: NearbyQuery, distance_km: ColumnElement[float]
 ) -> list[ColumnElement[bool]]:
-    conditions = [Listing.status == ListingStatus.LIVE, Listing.window_end > get_now()]
-    for tag in set(query.dietary_tags):
-        conditions.append(
-            Listing.dish.has(Dish.dietary_tags.overlap(SATISFYING_TAGS.get(tag, [tag])))
-        )
-    if query.excluded_allergens:
-        conditions.append(Listing.dish.has(~Dish.allergens.overlap(query.excluded_allergens)))
+    conditions = [IS_UNENDED, Listing.status == ListingStatus.LIVE, Listing.window_end > get_now()]
+    if query.dietary_tags or query.excluded_allergens:
+        conditions.append(build_dish_condition(query))
     if query.fulfilment:
         conditions.append(Listing.fulfilment.in_([query.fulfilment, ListingFulfilment.BOTH]))
     if query.cursor:
