@@ -6,19 +6,22 @@ import {
   openDishes,
 } from '../support/listings';
 
-test('dishes without data', async ({ vendor, phone, capture }) => {
-  const recover = await phone.failRequests('GET', '/dishes');
+test('dishes loading and empty', async ({ vendor, phone, capture }) => {
+  const release = await phone.holdRequests('GET', '/dishes');
   const page = await phone.open(vendor);
   await openDishes(page);
-  await expect(page.getByText("We couldn't load your dishes")).toBeVisible();
-  await capture('dishes-error');
-  await recover();
-  const release = await phone.holdRequests('GET', '/dishes');
-  await getButton(page, 'Try again').click();
   await capture('dishes-loading');
   await release();
   await expect(page.getByText('Add your first dish')).toBeVisible();
   await capture('dishes-empty');
+});
+
+test('dishes error', async ({ vendor, phone, capture }) => {
+  await phone.failRequests('GET', '/dishes');
+  const page = await phone.open(vendor);
+  await openDishes(page);
+  await expect(page.getByText("We couldn't load your dishes")).toBeVisible();
+  await capture('dishes-error');
 });
 
 test('add a dish', async ({ signedInPage: page, phone, capture }) => {

@@ -56,20 +56,20 @@ test('listings', async ({ vendor, devApi, platformApi, phone, capture }) => {
   await capture('listings-offline');
 });
 
-test('listings without data', async ({ vendor, phone, capture }) => {
+test('listings error', async ({ vendor, phone, capture }) => {
+  await phone.failRequests('GET', '/listings');
+  const page = await phone.open(vendor);
+  await openListings(page);
+  await expect(page.getByText("We couldn't load your listings")).toBeVisible();
+  await capture('listings-error');
+});
+
+test('listings loading and empty', async ({ vendor, phone, capture }) => {
   const release = await phone.holdRequests('GET', '/listings');
   const page = await phone.open(vendor);
   await openListings(page);
   await capture('listings-loading');
-  const recover = await phone.failRequests('GET', '/listings');
   await release();
-  await page.evaluate(() => localStorage.removeItem('query-cache'));
-  await page.reload();
-  await openListings(page);
-  await expect(page.getByText("We couldn't load your listings")).toBeVisible();
-  await capture('listings-error');
-  await recover();
-  await getButton(page, 'Try again').click();
   await expect(page.getByText('Nothing listed today')).toBeVisible();
   await capture('listings-empty');
   await getButton(page, /^Past listings/).click();
@@ -115,6 +115,10 @@ test('new listing', async ({ vendor, devApi, phone, capture }) => {
   await getButton(page, 'New listing').click();
   await expect(page.getByText('What have you got left?')).toBeVisible();
   await capture('new-listing-dishes');
+  const searchField = page.getByRole('textbox', { name: 'Search dishes' });
+  await searchField.fill('Parkin');
+  await capture('new-listing-no-match');
+  await searchField.clear();
   await getButton(page, 'Katsu curry, £9.00').click();
   await capture('new-listing');
 

@@ -36,6 +36,18 @@ export async function startListing(
   await page.getByRole('button', { name: `${dishName}, £` }).click();
 }
 
+/** Returns a function that gives the number of taps on `page` from now on. */
+export async function startCountingTaps(
+  page: Page,
+): Promise<() => Promise<number>> {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener('pointerdown', () => state.tapCount++, true);
+    return state;
+  });
+  return () => counter.evaluate(state => state.tapCount);
+}
+
 export async function fetchListings(
   vendor: TestVendor,
 ): Promise<Schemas['Listing'][]> {

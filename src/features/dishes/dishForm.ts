@@ -4,7 +4,6 @@ import type {
   Category,
   DietaryTag,
   Dish,
-  DishChanges,
   DishRequest,
 } from '@api/endpoints/dishes';
 import { priceSchema } from '@components/forms';
@@ -108,15 +107,15 @@ function serializeValue(value: unknown): string {
   return JSON.stringify(Array.isArray(value) ? [...value].sort() : value);
 }
 
-/** Sending only these fields preserves another phone's edits to the others. */
-export function getDishChanges(dish: Dish, request: DishRequest): DishChanges {
+/** The names of the fields of `request` that differ from `dish`. */
+export function findEditedFields(dish: Dish, request: DishRequest): string[] {
   const saved: Record<string, unknown> = {
     ...dish,
     co2PerPortionKg: dish.customCo2PerPortionKg,
   };
-  return Object.fromEntries(
-    Object.entries(request).filter(
+  return Object.entries(request)
+    .filter(
       ([name, value]) => serializeValue(value) !== serializeValue(saved[name]),
-    ),
-  );
+    )
+    .map(([name]) => name);
 }

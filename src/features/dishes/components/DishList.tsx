@@ -12,6 +12,7 @@ import {
   Screen,
   ScrollScreen,
 } from '@components/ui';
+import type { ButtonVariant } from '@components/ui';
 import { useDishes } from '../hooks/useDishes';
 import { filterDishes, MIN_SEARCHABLE_DISH_COUNT } from '../search';
 import { EmptyMenu, NoMatchingDishes } from './DishEmptyStates';
@@ -27,6 +28,7 @@ interface DishListProps
     | 'ListHeaderComponent'
   > {
   header: ReactNode;
+  addButtonVariant?: ButtonVariant;
   /** Reorders the alphabetical menu. It must be a stable function. */
   sortDishes?(dishes: Dish[]): Dish[];
   /** Receives the search text when no dish matches it, as the new dish's name. */
@@ -36,6 +38,7 @@ interface DishListProps
 /** A whole screen: the searchable menu, its loading and empty states, and Add a dish. */
 export function DishList({
   header,
+  addButtonVariant,
   sortDishes,
   onAdd,
   ...listProps
@@ -68,7 +71,7 @@ export function DishList({
         <Button
           label="Add a dish"
           icon={Plus}
-          variant="secondary"
+          variant={addButtonVariant}
           onPress={addDish}
         />
       }

@@ -14,6 +14,7 @@ async function removeFromMenu(dish: Dish): Promise<void> {
       throw error;
     }
   }
+  // Deletion is final, so no event or response in flight may restore the dish.
   cacheDish({ ...dish, archived: true, version: Number.MAX_SAFE_INTEGER });
 }
 

@@ -10,7 +10,7 @@ import type { Dish } from '@api/endpoints/dishes';
 import { ApiError } from '@api/errors';
 import { getServices } from '@services/registry';
 import type { LocalPhoto } from '@services/types';
-import { getDishChanges } from '../dishForm';
+import { findEditedFields } from '../dishForm';
 import type { DishSubmission } from '../dishForm';
 import { cacheDish } from './useDishes';
 
@@ -37,25 +37,23 @@ export function useSaveDish(
   initialDish: Dish | undefined,
 ): (submission: DishSubmission) => Promise<Dish> {
   const [idempotencyKey] = useState(() => nanoid());
-  // The dish as this form last saved or loaded it, without other phones' edits.
-  const baselineRef = useRef(initialDish);
+  const originalDishRef = useRef(initialDish);
+  // Only edited fields are sent, which preserves another phone's edits to the
+  // rest. A field stays in the set, since a failed attempt may have applied it.
+  const [editedFieldNames] = useState(() => new Set<string>());
 
   return async ({ photo, ...request }) => {
-    let dish =
-      baselineRef.current ?? (await createDish(request, idempotencyKey));
-    const changes = getDishChanges(dish, request);
+    originalDishRef.current ??= await createDish(request, idempotencyKey);
+    let dish = originalDishRef.current;
     const isPhotoRemoved = photo === null && dish.photoUrl !== null;
-    const baseline = {
-      ...dish,
-      ...request,
-      co2PerPortionKg: dish.co2PerPortionKg,
-      customCo2PerPortionKg: request.co2PerPortionKg,
-    };
 
-    if (Object.keys(changes).length > 0) {
-      dish = await updateDish(dish.id, changes);
+    findEditedFields(dish, request).forEach(name => editedFieldNames.add(name));
+    if (editedFieldNames.size > 0) {
+      const edits = Object.entries(request).filter(([name]) =>
+        editedFieldNames.has(name),
+      );
+      dish = await updateDish(dish.id, Object.fromEntries(edits));
     }
-    baselineRef.current = baseline;
     cacheDish(dish);
 
     if (isPhotoRemoved) {

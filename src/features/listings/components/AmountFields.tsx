@@ -108,5 +108,5 @@ export function PriceField({ draft, onChange }: DraftFieldsProps) {
 
 const styles = StyleSheet.create({
   stepper: { minWidth: 176 },
-  chip: { alignSelf: 'flex-end', marginVertical: -6 },
+  chip: { alignSelf: 'flex-end' },
 });

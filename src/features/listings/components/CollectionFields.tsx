@@ -47,7 +47,7 @@ function TimeButton({ label, value, isInvalid, onPress }: TimeButtonProps) {
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
-      <Text variant="h3" tabular>
+      <Text variant="h3" tabular maxFontSizeMultiplier={1.4}>
         {value}
       </Text>
     </PressableScale>

@@ -39,11 +39,11 @@ export function DishGrid({ header, onSelect, onAdd }: DishGridProps) {
       renderItem={({ item }) => (
         <DishTile
           dish={item}
-          nameLineCount={3}
           style={styles.gridTile}
           onPress={() => onSelect(item.id)}
         />
       )}
+      addButtonVariant="secondary"
       onAdd={onAdd}
     />
   );
@@ -82,7 +82,7 @@ export function DishStrip({
           key={dish.id}
           dish={dish}
           isSelected={dish.id === selectedDishId}
-          nameLineCount={2}
+          isSmall
           style={isCompact ? styles.wideStripTile : styles.stripTile}
           onPress={() => onSelect(dish.id)}
         />

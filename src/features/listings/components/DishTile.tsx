@@ -10,7 +10,8 @@ const MAX_FONT_SCALE = 1.4;
 interface DishTileProps {
   dish: Dish;
   isSelected?: boolean;
-  nameLineCount: number;
+  /** A small tile has a smaller image and fewer lines for the name. */
+  isSmall?: boolean;
   style: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -18,7 +19,7 @@ interface DishTileProps {
 export function DishTile({
   dish,
   isSelected = false,
-  nameLineCount,
+  isSmall = false,
   style,
   onPress,
 }: DishTileProps) {
@@ -31,11 +32,15 @@ export function DishTile({
       style={[styles.tile, style]}
       onPress={onPress}
     >
-      <DishImage category={dish.category} photoUrl={dish.photoUrl} />
+      <DishImage
+        category={dish.category}
+        photoUrl={dish.photoUrl}
+        size={isSmall ? 48 : 56}
+      />
       <Text
         variant="label"
         align="center"
-        numberOfLines={nameLineCount}
+        numberOfLines={isSmall ? 2 : 3}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.name}
       >

@@ -3,14 +3,17 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useConnectionStatus } from '@api/connectionStatus';
 import { useClock, useNow } from '@api/serverClock';
 import { Banner, Button, Row, Text } from '@components/ui';
-import { calculateVendorNet, formatPence } from '@utils/money';
+import { formatPence } from '@utils/money';
 import { formatCount } from '@utils/text';
 import { END_OF_DAY_MESSAGE, isEndOfDay } from '../collectionWindow';
 import { STATUS_INTERVAL_MS } from '../hooks/useListings';
 import { calculateMaxEarnings } from '../listingDraft';
 import type { ListingDraft } from '../listingDraft';
-
-const MAX_FONT_SCALE = 1.4;
+import {
+  EarningsText,
+  formatEarningsEach,
+  MAX_EARNINGS_FONT_SCALE,
+} from './EarningsText';
 
 interface PostFooterProps {
   drafts: ListingDraft[];
@@ -27,21 +30,16 @@ function Earnings({ drafts }: { drafts: ListingDraft[] }) {
 
   return (
     <Row wrap spaceBetween gap="xs">
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {'You earn '}
-        <Text
-          variant="h4"
-          weight="bold"
-          tone="brand"
-          tabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {isSingle
-            ? `${formatPence(calculateVendorNet(drafts[0].pricePence))} each`
-            : `up to ${total}`}
-        </Text>
-      </Text>
-      <Text tone="secondary" tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <EarningsText
+        amount={
+          isSingle ? formatEarningsEach(drafts[0].pricePence) : `up to ${total}`
+        }
+      />
+      <Text
+        tone="secondary"
+        tabular
+        maxFontSizeMultiplier={MAX_EARNINGS_FONT_SCALE}
+      >
         {isSingle ? `up to ${total}` : formatCount(portionCount, 'portion')}
       </Text>
     </Row>

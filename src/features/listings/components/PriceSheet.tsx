@@ -1,13 +1,9 @@
 import Joi from 'joi';
 import { priceSchema, useForm } from '@components/forms';
 import { Button, ChipGroup, Sheet, Text, TextField } from '@components/ui';
-import {
-  calculateVendorNet,
-  formatPence,
-  formatPriceInput,
-  parsePrice,
-} from '@utils/money';
+import { formatPence, formatPriceInput, parsePrice } from '@utils/money';
 import { findPriceError, formatPriceRange } from '../listingDraft';
+import { EarningsText, formatEarningsEach } from './EarningsText';
 
 const QUICK_PERCENTAGES = [30, 40, 50, 60];
 
@@ -58,7 +54,7 @@ export function PriceSheet({
     <Sheet
       isVisible={isVisible}
       title="Set the price"
-      subtitle={`${dishName} is ${formatPence(menuPricePence)} on your menu`}
+      subtitle={`${formatPence(menuPricePence)} on the menu · ${dishName}`}
       footer={
         <Button
           label="Save price"
@@ -90,14 +86,11 @@ export function PriceSheet({
           form.setFieldValue('pricePence', formatPriceInput(pence))
         }
       />
-      <Text>
-        {'You earn '}
-        <Text variant="h4" weight="bold" tone="brand" tabular>
-          {isValid
-            ? `${formatPence(calculateVendorNet(typedPence))} each`
-            : '–'}
-        </Text>
-      </Text>
+      {isValid ? (
+        <EarningsText amount={formatEarningsEach(typedPence)} />
+      ) : (
+        <Text tone="secondary">You keep 90% of each sale.</Text>
+      )}
     </Sheet>
   );
 }

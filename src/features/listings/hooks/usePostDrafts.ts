@@ -3,7 +3,7 @@ import { nanoid } from 'nanoid';
 import { useRef, useState } from 'react';
 import { postListings } from '@api/endpoints/listings';
 import type { Listing, ListingRequest } from '@api/endpoints/listings';
-import { ApiError, getErrorMessage } from '@api/errors';
+import { ApiError, getErrorMessage, isRefusal } from '@api/errors';
 import { queryClient } from '@api/queryClient';
 import { getServerNow, useClock } from '@api/serverClock';
 import { showErrorToast, showSuccessToast } from '@components/ui';
@@ -66,19 +66,20 @@ function announceError(message: string, draft?: ListingDraft): void {
   );
 }
 
-function announceFailure(error: unknown, drafts: ListingDraft[]): void {
-  if (!(error instanceof ApiError)) {
-    announceError(getErrorMessage(error));
-  } else if (error.status === null) {
+function handleFailure(error: unknown, drafts: ListingDraft[]): void {
+  if (error instanceof ApiError && error.status === null) {
     showErrorToast(
       'Posting needs a connection',
       "Your draft is still here. Try again when you're back online.",
     );
-  } else {
-    const [fieldName = ''] = Object.keys(error.fields);
-    const index = ITEM_INDEX_PATTERN.exec(fieldName)?.[1];
-    announceError(getErrorMessage(error), drafts[Number(index)]);
-    // A refusal means that the cached vendor, menu or clock is out of date.
+    return;
+  }
+  const [fieldName] =
+    error instanceof ApiError ? Object.keys(error.fields) : [];
+  const index = ITEM_INDEX_PATTERN.exec(fieldName ?? '')?.[1];
+  announceError(getErrorMessage(error), drafts[Number(index)]);
+  if (isRefusal(error)) {
+    // The drafts passed validation, so the cached vendor, menu or clock is stale.
     queryClient.invalidateQueries();
   }
 }
@@ -94,17 +95,9 @@ export function usePostDrafts(onPosted: () => void): DraftPosting {
   const [isPosting, setIsPosting] = useState(false);
   const isPostingRef = useRef(false);
 
-  async function send(drafts: ListingDraft[], now: Date): Promise<void> {
-    const requests = drafts.map(draft =>
-      createListingRequest(draft, now, clock),
-    );
-    const listings = await postListings(requests, idempotencyKey);
-    listings.forEach(cacheListing);
-    announceResult(listings, requests);
-    if (navigation.isFocused()) {
-      onPosted();
-      navigation.navigate('Tabs', { screen: 'Listings' }, { pop: true });
-    }
+  function updateIsPosting(value: boolean): void {
+    isPostingRef.current = value;
+    setIsPosting(value);
   }
 
   async function post(drafts: ListingDraft[]): Promise<void> {
@@ -122,16 +115,24 @@ export function usePostDrafts(onPosted: () => void): DraftPosting {
       }
     }
 
-    isPostingRef.current = true;
-    setIsPosting(true);
+    const requests = drafts.map(draft =>
+      createListingRequest(draft, now, clock),
+    );
+    updateIsPosting(true);
     try {
-      await send(drafts, now);
+      const listings = await postListings(requests, idempotencyKey);
+      listings.forEach(cacheListing);
+      announceResult(listings, requests);
+      if (navigation.isFocused()) {
+        // The form stays busy while the screen closes.
+        onPosted();
+        navigation.navigate('Tabs', { screen: 'Listings' }, { pop: true });
+        return;
+      }
     } catch (error) {
-      announceFailure(error, drafts);
-    } finally {
-      isPostingRef.current = false;
-      setIsPosting(false);
+      handleFailure(error, drafts);
     }
+    updateIsPosting(false);
   }
 
   return { isPosting, post };

@@ -2,6 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PrivateScreenProps } from '@app/navigation/routes';
+import { spacing } from '@app/theme';
 import { DiscardChangesSheet, useLeaveGuard } from '@components/forms';
 import {
   AppBar,
@@ -123,12 +124,12 @@ export function NewListingScreen({
           onSelect={setStripDishId}
         />
         {!isPosting && <AlreadyLiveNotice dishId={dish.id} />}
-        <Card>
+        <Card style={styles.fields}>
           <QuantityField {...fields} />
           <Divider />
           <PriceField {...fields} />
         </Card>
-        <Card style={styles.collection}>
+        <Card style={styles.fields}>
           <CollectionFields {...fields} />
         </Card>
         <Card style={styles.description}>
@@ -147,6 +148,6 @@ export function NewListingScreen({
 }
 
 const styles = StyleSheet.create({
-  collection: { gap: 8 },
+  fields: { gap: spacing.sm, paddingVertical: spacing.md },
   description: { paddingVertical: 0 },
 });
