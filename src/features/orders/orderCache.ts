@@ -47,7 +47,7 @@ function findListedOrder(orderId: string): Order | undefined {
   ].find(order => order.id === orderId);
 }
 
-/** One order. It starts from a cached list, so that it opens offline. */
+/** One order. It starts from a cached list, so that it opens offline, and then refetches. */
 export function createOrderOptions(orderId: string) {
   return queryOptions({
     queryKey: ['orders', 'detail', orderId],
@@ -56,6 +56,7 @@ export function createOrderOptions(orderId: string) {
       return selectLatest(client.getQueryData<Order>(queryKey), order);
     },
     initialData: () => findListedOrder(orderId),
+    initialDataUpdatedAt: 0,
   });
 }
 

@@ -1,6 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListProps } from '@shopify/flash-list';
-import { createContext, useContext, useEffect, useState } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { motion } from '@app/theme';
@@ -60,9 +61,13 @@ interface OrderListProps
 
 /** Group headers and order cards, which slide when their sequence changes. */
 export function OrderList({ rows, renderOrder, ...listProps }: OrderListProps) {
+  const listRef = useRef<FlashListRef<OrderRow>>(null);
+  useScrollToTop(listRef);
+
   return (
     <IsReorderingContext.Provider value={useIsReordering(rows)}>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}

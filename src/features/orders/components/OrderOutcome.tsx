@@ -28,7 +28,7 @@ export function OrderOutcome({ order }: OrderOutcomeProps) {
       tone="brand"
       icon={CircleCheck}
       title={`You're still paid ${formatPence(order.vendorNetPence)}.`}
-      message="Nobody came, but you had it ready."
+      message="Nobody collected it, but you had it ready."
     />
   ) : (
     <Banner

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useConnectionStatus } from '@api/connectionStatus';
 import type { Order } from '@api/endpoints/orders';
-import { useClock } from '@api/serverClock';
 import { makeStyles } from '@app/theme';
 import { GradientHeader, Row, Text } from '@components/ui';
 import { useVendor } from '@features/auth/hooks/useVendor';
@@ -79,12 +78,12 @@ function Stat({ label, value, style }: StatProps) {
 
 interface OrdersHeaderProps {
   orders: Order[] | undefined;
+  dayStart: string;
 }
 
-export function OrdersHeader({ orders }: OrdersHeaderProps) {
+export function OrdersHeader({ orders, dayStart }: OrdersHeaderProps) {
   const styles = useStyles();
   const { businessName, city } = useVendor();
-  const { dayStart } = useClock();
   const totals = orders && calculateDayTotals(orders, dayStart);
   const hasLoadedListings = useTodayListings().data !== undefined;
   const availableCount = useLiveListings().reduce(

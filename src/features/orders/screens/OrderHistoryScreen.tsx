@@ -37,7 +37,7 @@ export function OrderHistoryScreen({
   }
 
   return (
-    <Screen header={<AppBar title="Earlier orders" />}>
+    <Screen header={<AppBar title="Order history" />}>
       <QueryBoundary
         query={query}
         skeleton={<SkeletonList count={6} style={listContentStyle} />}

@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { useActionReplay } from '@features/actionQueue/hooks/useActionQueue';
 import { useQueueStore } from '@features/actionQueue/queueStore';
-import { createListing, createVendor } from '@testing/factories';
+import { createClock, createListing, createVendor } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
 import {
@@ -281,4 +281,14 @@ it('keeps the orders on screen when a refetch fails', async () => {
 
   expect(screen.getByText('Offline.')).toBeOnTheScreen();
   expect(screen.getByText('2 × Katsu curry')).toBeOnTheScreen();
+});
+
+it("drops yesterday's earnings when the day ends offline", async () => {
+  const clock = createClock({ now: '2027-01-10T23:59:50Z' });
+  await renderOrders([createEndedOrder()], { clock });
+  fakeApi.setReachable(false);
+
+  await advanceTime(20_000);
+
+  expect(screen.getByLabelText('Earned today: £0.00')).toBeOnTheScreen();
 });

@@ -56,8 +56,10 @@ export function OrdersScreen() {
   const navigation = useNavigation();
   const orders = useOrders();
   const { verificationStatus } = useVendor();
-  const { dayStart } = useClock();
+  const clock = useClock();
   const now = useNow(URGENCY_INTERVAL_MS);
+  // Offline, the cached clock can still describe a day that has ended.
+  const dayStart = now < new Date(clock.dayEnd) ? clock.dayStart : clock.dayEnd;
   const isQueueDelayed = useIsQueueDelayed();
   const { performAction, isBlockingTaps, pickupCodeSheet } = useMainAction();
   const rows = useMemo(
@@ -81,7 +83,10 @@ export function OrdersScreen() {
   }
 
   return (
-    <Screen isUnderStatusBar header={<OrdersHeader orders={orders} />}>
+    <Screen
+      isUnderStatusBar
+      header={<OrdersHeader orders={orders} dayStart={dayStart} />}
+    >
       <OrderList
         rows={rows}
         renderOrder={renderOrder}

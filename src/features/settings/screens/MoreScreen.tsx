@@ -4,6 +4,7 @@ import { ListCard, ScrollScreen, TabHeader } from '@components/ui';
 import { useVendor } from '@features/auth/hooks/useVendor';
 import { DishesRow } from '@features/dishes/components/DishesRow';
 import { LiveModeRow } from '@features/liveMode/components/LiveModeRow';
+import { OrderHistoryRow } from '@features/orders/components/OrderHistoryRow';
 import { ProfileCard } from '../components/ProfileCard';
 import { SettingsSection } from '../components/SettingsSection';
 import { SetupCard } from '../components/SetupCard';
@@ -22,6 +23,7 @@ export function MoreScreen() {
       <ListCard>
         <DishesRow />
         <LiveModeRow />
+        <OrderHistoryRow />
       </ListCard>
       <SettingsSection />
     </ScrollScreen>
