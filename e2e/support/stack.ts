@@ -15,44 +15,47 @@ import {
 } from '../../dev/scripts/environment';
 import { probePort, waitForUrl } from '../../dev/scripts/network';
 
-const HOST = '127.0.0.1';
+export const HOST = '127.0.0.1';
 const STARTUP_TIMEOUT_MS = 90_000;
 const WORKER_COMMAND =
   'celery --quiet -A dev.worker worker --pool solo --without-gossip --without-heartbeat --without-mingle';
 
+export type Environment = Record<string, string>;
+
+/** Returns the origin of a free loopback port. */
+export async function findFreeUrl(): Promise<string> {
+  return `http://${HOST}:${await probePort(HOST, 0)}`;
+}
+
 /** An API and a job worker with their own database, Redis keys and photos. */
 export class Stack {
   apiUrl = '';
-  private readonly name = `nowtleft_e2e_${randomBytes(6).toString('hex')}`;
+  readonly name = `nowtleft_e2e_${randomBytes(6).toString('hex')}`;
+  protected readonly environment: Environment;
   private readonly photoDirectory = path.join(os.tmpdir(), this.name);
   private readonly processes: ChildProcess[] = [];
   private log = '';
 
-  constructor(private readonly apiWorkerCount: number) {}
+  /** `environment` may give the `DATABASE_URL` and `REDIS_URL` of other servers. */
+  constructor(apiWorkerCount: number, environment: Environment = {}) {
+    const databaseUrl = new URL(environment.DATABASE_URL ?? DATABASE_URL);
+    databaseUrl.pathname = `/${this.name}`;
+    this.environment = {
+      REDIS_URL,
+      REDIS_NAMESPACE: this.name,
+      PHOTO_STORAGE_URL: this.photoDirectory,
+      WEB_CONCURRENCY: String(apiWorkerCount),
+      ...environment,
+      DATABASE_URL: databaseUrl.href,
+    };
+  }
 
   async start(): Promise<void> {
-    const port = await probePort(HOST, 0);
-    this.apiUrl = `http://${HOST}:${port}`;
+    this.apiUrl = await findFreeUrl();
+    this.environment.PUBLIC_URL = this.apiUrl;
     await fs.mkdir(this.photoDirectory);
     await this.runModule('dev.prepare_database');
-
-    const startup = new AbortController();
-    const timer = setTimeout(() => startup.abort(), STARTUP_TIMEOUT_MS);
-    for (const command of [
-      `gunicorn -c gunicorn.conf.py -b ${HOST}:${port} --no-control-socket --graceful-timeout 1 dev.wsgi:app`,
-      WORKER_COMMAND,
-    ]) {
-      this.startProcess(command).on('exit', () => startup.abort());
-    }
-    try {
-      await waitForUrl(`${this.apiUrl}/health`, startup.signal);
-    } catch {
-      throw new Error(
-        `The stack at ${this.apiUrl} did not start:\n${this.log}`,
-      );
-    } finally {
-      clearTimeout(timer);
-    }
+    await this.startServices();
   }
 
   async stop(): Promise<void> {
@@ -71,42 +74,64 @@ export class Stack {
     return log;
   }
 
-  private getProcessOptions() {
-    const databaseUrl = new URL(DATABASE_URL);
-    databaseUrl.pathname = `/${this.name}`;
-    return {
-      cwd: SERVER_DIRECTORY,
-      env: {
-        ...process.env,
-        DATABASE_URL: databaseUrl.href,
-        REDIS_URL,
-        REDIS_NAMESPACE: this.name,
-        PUBLIC_URL: this.apiUrl,
-        PHOTO_STORAGE_URL: this.photoDirectory,
-        WEB_CONCURRENCY: String(this.apiWorkerCount),
-      },
-    };
-  }
-
-  private async runModule(...moduleArguments: string[]): Promise<void> {
-    await promisify(execFile)(
+  /** Runs a Python module with the stack's settings and returns its output. */
+  async runModule(...moduleArguments: string[]): Promise<string> {
+    const { stdout } = await promisify(execFile)(
       getServerProgramPath('python'),
       ['-m', ...moduleArguments],
-      this.getProcessOptions(),
+      { ...this.getProcessOptions(), maxBuffer: 64 * 1024 * 1024 },
     );
+    return stdout;
   }
 
-  private startProcess(command: string): ChildProcess {
+  /** Starts a program of the server's virtual environment, which `stop` ends. */
+  startProcess(command: string, environment?: Environment): ChildProcess {
     const [program, ...programArguments] = command.split(' ');
     const child = spawn(
       getServerProgramPath(program),
       programArguments,
-      this.getProcessOptions(),
+      this.getProcessOptions(environment),
     );
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', chunk => (this.log += chunk));
     }
     this.processes.push(child);
     return child;
+  }
+
+  /** Serves `moduleName:app` with gunicorn, and resolves once `/health` answers. */
+  async startApi(
+    moduleName: string,
+    url: string,
+    environment?: Environment,
+  ): Promise<ChildProcess> {
+    const { host } = new URL(url);
+    const child = this.startProcess(
+      `gunicorn -c gunicorn.conf.py -b ${host} --no-control-socket --graceful-timeout 1 ${moduleName}:app`,
+      environment,
+    );
+    const startup = new AbortController();
+    const timer = setTimeout(() => startup.abort(), STARTUP_TIMEOUT_MS);
+    child.on('exit', () => startup.abort());
+    try {
+      await waitForUrl(`${url}/health`, startup.signal);
+    } catch {
+      throw new Error(`${moduleName} did not start at ${url}:\n${this.log}`);
+    } finally {
+      clearTimeout(timer);
+    }
+    return child;
+  }
+
+  protected async startServices(): Promise<void> {
+    this.startProcess(WORKER_COMMAND);
+    await this.startApi('dev.wsgi', this.apiUrl);
+  }
+
+  private getProcessOptions(environment?: Environment) {
+    return {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, ...this.environment, ...environment },
+    };
   }
 }
