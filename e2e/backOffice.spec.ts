@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { submitBankDetails } from './support/accounts';
 import type { TestVendor } from './support/api';
 import { expect, test } from './support/fixtures';
 
@@ -9,14 +8,6 @@ async function getOnboardingUrl(vendor: TestVendor): Promise<string> {
 
 async function getPayoutStatus(vendor: TestVendor): Promise<string> {
   return (await vendor.api.get('/me')).payoutStatus;
-}
-
-async function saveBankDetails(page: Page) {
-  await page.getByLabel('Account holder').fill('Dill & Bay');
-  await page.getByLabel('Sort code').fill('12-34-56');
-  await page.getByLabel('Account number').fill('1234 5678');
-  await page.getByRole('button', { name: 'Save bank details' }).click();
-  await page.waitForURL(/result=completed/);
 }
 
 test.describe('the payout stand-in', () => {
@@ -31,7 +22,8 @@ test.describe('the payout stand-in', () => {
   }) => {
     await page.goto(await getOnboardingUrl(vendor));
 
-    await saveBankDetails(page);
+    await submitBankDetails(page);
+    await page.waitForURL(/result=completed/);
 
     expect(await getPayoutStatus(vendor)).toBe('active');
   });

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import {
+  createEmailAddress,
+  enterEmailCode,
+  readEmailCode,
+  requestEmailCode,
+} from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/listings';
 
 async function submitCredentials(page: Page, email: string, password: string) {
   await page.getByLabel('Business email').fill(email);
@@ -41,4 +48,35 @@ test('start-up without a cache', async ({ phone, vendor, capture }) => {
   await releaseRequests();
   await expect(page.getByText("We couldn't open your kitchen")).toBeVisible();
   await capture('start-up-error');
+});
+
+test('sign up', async ({ phone, devApi, capture }) => {
+  const email = createEmailAddress();
+  const page = await phone.open();
+  await getButton(page, 'Create an account').click();
+  await capture('sign-up-email');
+
+  await requestEmailCode(page, email);
+  const code = await readEmailCode(devApi, email);
+  await page.getByLabel('Six-digit code').fill('12');
+  await capture('sign-up-code');
+
+  await page
+    .getByLabel('Six-digit code')
+    .fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('sign-up-code-refused');
+
+  await enterEmailCode(page, devApi, email);
+  await page.getByLabel('Password (optional)').waitFor();
+  await capture('sign-up-password');
+});
+
+test('password reset', async ({ phone, vendor, capture }) => {
+  const page = await phone.open();
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Forgotten your password?').click();
+  await requestEmailCode(page, vendor.email);
+  await page.getByLabel('New password').waitFor();
+  await capture('reset-password');
 });
