@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { useEffect, useEffectEvent } from 'react';
 
 import { hasErrorCode } from '@api/errors';
 import type { PublicScreenProps } from '@app/navigation/routes';
@@ -33,17 +34,18 @@ export function CodeEntryScreen({
       }
     },
   });
+  const submitCode = useEffectEvent(form.submit);
 
-  function changeCode(code: string): void {
-    // A reset hides the previous attempt's error while the next code is typed.
-    form.resetForm({ values: { code } });
-    if (code.length === CODE_LENGTH) {
-      form.submit();
+  // Formik validates the rendered values, so the change handler cannot submit.
+  useEffect(() => {
+    if (form.values.code.length === CODE_LENGTH) {
+      submitCode();
     }
-  }
+  }, [form.values.code]);
 
   return (
     <AuthFormScreen
+      art="envelope"
       title="Check your email"
       message={`We've sent a code to ${email}. It lasts 10 minutes.`}
       submitLabel="Continue"
@@ -54,7 +56,8 @@ export function CodeEntryScreen({
         value={form.values.code}
         hint="Can't see it? Have a look in your junk folder."
         error={form.getError('code')}
-        onChange={changeCode}
+        // A reset hides the last attempt's error while the next code is typed.
+        onChange={code => form.resetForm({ values: { code } })}
       />
       <Button
         label="Use a different email"
