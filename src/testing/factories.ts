@@ -90,6 +90,23 @@ export function createListing(overrides: Partial<Listing> = {}): Listing {
   };
 }
 
+type PendingChange = NonNullable<Vendor['pendingChange']>;
+
+export function createPendingChange(
+  overrides: Partial<PendingChange> = {},
+): PendingChange {
+  return {
+    address: '3 Call Lane',
+    postcode: 'LS1 7DH',
+    city: 'Leeds',
+    hygieneRating: 5,
+    hygieneRegisterId: '1234567',
+    status: 'pending',
+    rejectionReason: null,
+    ...overrides,
+  };
+}
+
 /** Sunday 10 January 2027 at 20:00 in London. */
 export function createClock(overrides: Partial<Clock> = {}): Clock {
   return {

@@ -31,7 +31,10 @@ export { ListCard } from './ListCard';
 export { listContentStyle, ListGap } from './listLayout';
 export { ListRow } from './ListRow';
 export { createOptions, type Option } from './option';
-export { PageIntroduction } from './PageIntroduction';
+export {
+  PageIntroduction,
+  type PageIntroductionProps,
+} from './PageIntroduction';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
 export { PullToRefresh } from './PullToRefresh';

@@ -31,9 +31,8 @@ const INTRODUCTIONS: Record<Vendor['payoutStatus'], SetupSummary> = {
   },
   active: {
     art: 'banknotes',
-    title: 'Your payouts are active',
-    message:
-      'Changing bank, or had a payout returned? Update your details with our payout partner.',
+    title: 'Change where we pay you',
+    message: 'Moved bank, or had a payout returned? Update your details here.',
     actionLabel: 'Change bank details',
   },
 };
@@ -96,7 +95,7 @@ export function getSetupSummary(
       title: 'Payouts are set up',
       message: listingBlocker
         ? 'You can post as soon as your kitchen is approved.'
-        : "We'll pay you every week. You're ready to post.",
+        : "We'll pay you every week, and you're ready to list your first meal.",
     };
   }
   if (outcome === 'completed') {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { AppBar, Button, PageIntroduction, ScrollScreen } from '@components/ui';
+import type { PageIntroductionProps } from '@components/ui';
 
-interface AuthFormScreenProps {
-  title: string;
-  message: string;
+interface AuthFormScreenProps extends PageIntroductionProps {
   submitLabel: string;
   form: { isSubmitting: boolean; submit(): void };
   children: ReactNode;
@@ -12,11 +11,10 @@ interface AuthFormScreenProps {
 
 /** The layout that the email, code and password forms share. */
 export function AuthFormScreen({
-  title,
-  message,
   submitLabel,
   form,
   children,
+  ...introduction
 }: AuthFormScreenProps) {
   return (
     <ScrollScreen
@@ -29,7 +27,7 @@ export function AuthFormScreen({
         />
       }
     >
-      <PageIntroduction title={title} message={message} />
+      <PageIntroduction {...introduction} />
       {children}
     </ScrollScreen>
   );

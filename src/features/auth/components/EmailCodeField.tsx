@@ -1,11 +1,14 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@api/errors';
+import { spacing } from '@app/theme';
 import {
   Button,
   CodeField,
   showErrorToast,
   showSuccessToast,
+  Text,
 } from '@components/ui';
 
 import { useCodeRequest } from '../hooks/useCodeRequest';
@@ -47,19 +50,25 @@ export function EmailCodeField({ email, ...fieldProps }: EmailCodeFieldProps) {
         autoFocus
         {...fieldProps}
       />
-      <Button
-        label={
-          remainingSeconds > 0
-            ? `Send a new code in ${remainingSeconds} s`
-            : 'Send a new code'
-        }
-        icon={RotateCw}
-        variant="text"
-        size="small"
-        disabled={remainingSeconds > 0}
-        loading={codeRequest.isPending}
-        onPress={resendCode}
-      />
+      {remainingSeconds > 0 ? (
+        <Text tone="secondary" align="center" tabular style={styles.countdown}>
+          {`Send a new code in ${remainingSeconds} s`}
+        </Text>
+      ) : (
+        <Button
+          label="Send a new code"
+          icon={RotateCw}
+          variant="text"
+          size="small"
+          loading={codeRequest.isPending}
+          onPress={resendCode}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Matches the height of the button that replaces it.
+  countdown: { paddingVertical: spacing.md },
+});

@@ -38,7 +38,8 @@ export function CreateAccountScreen({
 
   return (
     <AuthFormScreen
-      title="You're new here"
+      art="celebration"
+      title="Welcome to Nowtleft"
       message={`We'll create an account for ${email}. Add a password, or skip it and sign in with an emailed code each time.`}
       submitLabel={
         form.values.password === ''

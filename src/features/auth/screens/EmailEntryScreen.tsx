@@ -2,6 +2,7 @@ import Joi from 'joi';
 
 import type { PublicScreenProps } from '@app/navigation/routes';
 import { emailSchema, useForm } from '@components/forms';
+import type { PageIntroductionProps } from '@components/ui';
 
 import { AuthFormScreen } from '../components/AuthFormScreen';
 import { EmailField } from '../components/EmailField';
@@ -9,16 +10,19 @@ import { SignUpBenefits } from '../components/SignUpBenefits';
 import { useCodeRequest } from '../hooks/useCodeRequest';
 import type { CodePurpose } from '../validation';
 
-const INTRODUCTIONS: Record<CodePurpose, { title: string; message: string }> = {
+const INTRODUCTIONS: Record<CodePurpose, PageIntroductionProps> = {
   signUp: {
+    art: 'seedling',
     title: "Let's get you started",
     message: "We'll email you a six-digit code to check the address is yours.",
   },
   signIn: {
+    art: 'envelope',
     title: 'Sign in with a code',
     message: "No password needed. We'll email you a six-digit code.",
   },
   resetPassword: {
+    art: 'key',
     title: 'Reset your password',
     message: "We'll email you a code, then you can choose a new password.",
   },

@@ -50,6 +50,7 @@ export function ResetPasswordScreen({
 
   return (
     <AuthFormScreen
+      art="key"
       title="Choose a new password"
       message={`Enter the code we've sent to ${email}. Your other phones will be signed out.`}
       submitLabel="Save password"

@@ -35,6 +35,7 @@ export function SignInScreen({ navigation }: PublicScreenProps<'SignIn'>) {
 
   return (
     <AuthFormScreen
+      art="pan"
       title="Welcome back"
       message="Sign in with your kitchen's email to list meals and take orders."
       submitLabel="Sign in"

@@ -45,7 +45,7 @@ export function OnboardingScreen({
   useHardwareBack(stepIndex > 0 ? openPreviousStep : null);
 
   useEffect(() => {
-    if (isSubmitted && isChange) {
+    if (isSubmitted && isChange && navigation.canGoBack()) {
       showSuccessToast('Sent for review');
       navigation.goBack();
     } else if (isSubmitted) {

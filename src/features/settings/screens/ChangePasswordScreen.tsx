@@ -41,6 +41,7 @@ export function ChangePasswordScreen({
 
   return (
     <AuthFormScreen
+      art="key"
       title={hasPassword ? 'Change your password' : 'Add a password'}
       message="This phone stays signed in. Any others will need to sign in again."
       submitLabel="Save password"

@@ -21,6 +21,7 @@ import { useVendor } from '@features/auth/hooks/useVendor';
 import { AddressFields } from '@features/onboarding/components/AddressFields';
 import { BusinessFields } from '@features/onboarding/components/BusinessFields';
 import { HygieneFields } from '@features/onboarding/components/HygieneFields';
+import { clearDraft } from '@features/onboarding/draft';
 import {
   businessKeys,
   getProfileValues,
@@ -46,6 +47,8 @@ export function EditProfileScreen({
       const { pendingChange } = await update.mutateAsync(
         getProfileChanges(profile, initialValues),
       );
+      // An unsent resubmission would otherwise restore the previous details.
+      clearDraft();
       const isInReview =
         pendingChange !== null && hasReviewedChange(profile, initialValues);
       showSuccessToast(isInReview ? 'Sent for review' : 'Profile saved');
