@@ -124,7 +124,7 @@ def mark_messages_read(
     publish_to_participants(order, "chat:read", receipt_schema.dump(receipt))
     if is_vendor_reading:
         order.unread_message_count -= len(read_sequences)
-        set_alerts_seen(order, now)
+        # An unattended phone with the chat open also reads, so alerts stay unseen.
         record_vendor_change(order)
 
 

@@ -81,6 +81,16 @@ def test_vendor_action_counts_as_seen(vendor_client, platform_client, order):
     assert get_unseen_flags(vendor_client, order) == (False, False)
 
 
+def test_reading_the_chat_does_not_count_as_seen(vendor_client, platform_client, order):
+    post_arrival(platform_client, order)
+    message = {"senderRole": "customer", "clientId": "message-1", "body": "I'm here"}
+    assert platform_client.post(f"/platform/orders/{order['id']}/messages", json=message).json["id"]
+
+    vendor_client.post(f"/orders/{order['id']}/messages/read")
+
+    assert get_unseen_flags(vendor_client, order) == (True, True)
+
+
 def test_replayed_action_does_not_hide_a_later_arrival(
     vendor_client, platform_client, order, clock
 ):
