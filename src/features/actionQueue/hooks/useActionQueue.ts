@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
 import { useConnectionStatus } from '@api/connectionStatus';
+import { useSessionTask } from '@api/sessionTask';
 import { useQueueStore } from '../queueStore';
 import type { QueuedAction, RefusedAction } from '../queueStore';
 import { startReplay, useReplayStore } from '../replay';
 
-/** Sends queued actions while mounted. Call it once while signed in. */
+/** Sends queued actions until sign-out. */
 export function useActionReplay(): void {
-  useEffect(startReplay, []);
+  useSessionTask(startReplay);
 }
 
 export function usePendingActions(): QueuedAction[] {

@@ -7,12 +7,14 @@ import { fetchDayListings, fetchPastListings } from '@api/endpoints/listings';
 import type { Listing } from '@api/endpoints/listings';
 import { createPagedListOptions, fetchAllPages } from '@api/pagination';
 import { queryClient } from '@api/queryClient';
-import { useClock, useNow } from '@api/serverClock';
-import { useSocketEvent } from '@api/socket';
+import { clockQueryOptions, useClock, useNow } from '@api/serverClock';
+import { useSessionTask } from '@api/sessionTask';
+import { subscribeToSocketEvent } from '@api/socket';
 import {
   createVersionedListOptions,
   upsertByVersion,
 } from '@api/versionedList';
+import type { Unsubscribe } from '@services/types';
 import { formatIsoDate, SECOND_MS } from '@utils/time';
 import { getListingStatus } from '../listingStatus';
 
@@ -44,6 +46,13 @@ export function cacheListing(listing: Listing): void {
   );
 }
 
+/** For code outside React. Empty until the listings have loaded. */
+export function getCachedTodayListings(): Listing[] {
+  const clock = queryClient.getQueryData(clockQueryOptions.queryKey);
+  const options = clock && createDayOptions(clock.today);
+  return (options && queryClient.getQueryData(options.queryKey)) ?? [];
+}
+
 export function refetchListings(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['listings'] });
 }
@@ -71,6 +80,10 @@ export function useLiveListings(): Listing[] {
   return listings.filter(listing => getListingStatus(listing, now) === 'live');
 }
 
+function subscribeToListingEvents(): Unsubscribe {
+  return subscribeToSocketEvent('listing:update', cacheListing);
+}
+
 /** Applies socket events, and polls for lost ones while a listing is unended. */
 export function useListingSync(): void {
   useQuery({
@@ -80,5 +93,5 @@ export function useListingSync(): void {
         ? POLL_INTERVAL_MS
         : false,
   });
-  useSocketEvent('listing:update', cacheListing);
+  useSessionTask(subscribeToListingEvents);
 }

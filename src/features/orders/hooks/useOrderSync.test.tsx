@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { useListingSync } from '@features/listings/hooks/useListings';
 import { createListing } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
@@ -11,6 +12,7 @@ import { useOrders } from './useOrders';
 import { useOrderSync } from './useOrderSync';
 
 function OrderStatuses() {
+  useListingSync();
   useOrderSync();
   const statuses = useOrders()?.map(({ id, status }) => `${id} ${status}`);
   return <Text testID="statuses">{statuses?.join(', ')}</Text>;

@@ -1,47 +1,48 @@
-import { useEffect } from 'react';
 import { queryClient } from '@api/queryClient';
-import { useSocketEvent } from '@api/socket';
+import { useSessionTask } from '@api/sessionTask';
+import { subscribeToSocketEvent } from '@api/socket';
 import { subscribeToActionResults } from '@features/actionQueue/replay';
-import { useTodayListings } from '@features/listings/hooks/useListings';
-import { MINUTE_MS, SECOND_MS } from '@utils/time';
+import type { Unsubscribe } from '@services/types';
+import { SECOND_MS } from '@utils/time';
 import { cacheOrder, currentOrdersOptions } from '../orderCache';
-import { useIsTakingOrders } from './useIsTakingOrders';
+import { hasListingWithStatus, isTakingOrders } from '../takingOrders';
 
-const ACTIVE_POLL_INTERVAL_MS = 10 * SECOND_MS;
+const TICK_INTERVAL_MS = 10 * SECOND_MS;
 /** Covers a listing that another phone posted, if that event was lost too. */
-const IDLE_POLL_INTERVAL_MS = MINUTE_MS;
+const TICKS_PER_IDLE_POLL = 6;
 
-function pollOrders(): void {
-  queryClient.refetchQueries(
-    { queryKey: currentOrdersOptions.queryKey },
-    { cancelRefetch: false },
-  );
-}
+function startOrderSync(): Unsubscribe {
+  let tickCount = 0;
 
-/** Keeps the cached orders current. Call it once while signed in. */
-export function useOrderSync(): void {
-  // The order that sold a listing out can be the one whose event was lost.
-  const { data: listings = [] } = useTodayListings();
-  const hasSoldOutListing = listings.some(
-    ({ status }) => status === 'sold_out',
-  );
-  const isActive = useIsTakingOrders() || hasSoldOutListing;
+  function pollOrders(): void {
+    tickCount += 1;
+    // The order that sold a listing out can be the one whose event was lost.
+    const isActive = isTakingOrders() || hasListingWithStatus('sold_out');
+    if (isActive || tickCount % TICKS_PER_IDLE_POLL === 0) {
+      queryClient.refetchQueries(
+        { queryKey: currentOrdersOptions.queryKey },
+        { cancelRefetch: false },
+      );
+    }
+  }
 
   // Each cache write restarts `refetchInterval`, so a stream of events would
   // postpone the poll that finds a lost one.
-  useEffect(() => {
-    const timer = setInterval(
-      pollOrders,
-      isActive ? ACTIVE_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [isActive]);
+  const timer = setInterval(pollOrders, TICK_INTERVAL_MS);
+  const subscriptions = [
+    subscribeToSocketEvent('order:new', cacheOrder),
+    subscribeToSocketEvent('order:update', cacheOrder),
+    subscribeToSocketEvent('order:arrived', cacheOrder),
+    subscribeToActionResults(({ order }) => order && cacheOrder(order)),
+  ];
 
-  useSocketEvent('order:new', cacheOrder);
-  useSocketEvent('order:update', cacheOrder);
-  useSocketEvent('order:arrived', cacheOrder);
-  useEffect(
-    () => subscribeToActionResults(({ order }) => order && cacheOrder(order)),
-    [],
-  );
+  return () => {
+    clearInterval(timer);
+    subscriptions.forEach(unsubscribe => unsubscribe());
+  };
+}
+
+/** Keeps the cached orders current until sign-out. */
+export function useOrderSync(): void {
+  useSessionTask(startOrderSync);
 }
