@@ -29,7 +29,14 @@ export const push: PushService = {
     records.deviceToken = token;
   },
   onArrival: handler => addHandler(arrivalHandlers, handler),
-  onPress: handler => addHandler(pressHandlers, handler),
+  onPress(handler) {
+    const target = settings.launchNotification;
+    settings.launchNotification = null;
+    if (target) {
+      handler(target);
+    }
+    return addHandler(pressHandlers, handler);
+  },
   async showLocal(notification) {
     if (settings.notificationPermission === 'granted') {
       records.notifications.push(notification);

@@ -12,6 +12,7 @@ export const settings: StandInSettings = {
   cameraPermission: 'undetermined',
   notificationPermission: 'granted',
   permissionPromptAnswer: 'granted',
+  launchNotification: null,
   ...window.initialStandInSettings,
 };
 

@@ -14,6 +14,8 @@ export interface StandInSettings extends AppConfig {
   notificationPermission: PermissionStatus;
   /** The user's answer when the app requests an undetermined permission. */
   permissionPromptAnswer: 'granted' | 'denied';
+  /** The notification whose press launches the app. */
+  launchNotification: NotificationTarget | null;
 }
 
 export type Share =

@@ -1,5 +1,8 @@
 import { useActionReplay } from '@features/actionQueue/hooks/useActionQueue';
+import { AlertBanner } from '@features/alerts/components/AlertBanner';
+import { useAlertEffects } from '@features/alerts/hooks/useAlertEffects';
 import { useTokenRenewal } from '@features/auth/hooks/useTokenRenewal';
+import { useChatSync } from '@features/chat/hooks/useChatSync';
 import { useDishSync } from '@features/dishes/hooks/useDishes';
 import { useListingSync } from '@features/listings/hooks/useListings';
 import { useLiveSessionSync } from '@features/liveMode/hooks/useLiveSession';
@@ -16,8 +19,10 @@ export function SignedInEffects() {
   useListingSync();
   useLiveSessionSync();
   useOrderSync();
+  useChatSync();
   useActionReplay();
+  useAlertEffects();
   useSalesSync();
 
-  return null;
+  return <AlertBanner />;
 }

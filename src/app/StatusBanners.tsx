@@ -1,5 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { RefusedActionBanner } from '@features/actionQueue/components/RefusedActionBanner';
+import { KeepOpenBanner } from '@features/alerts/components/KeepOpenBanner';
+import { NotificationBanner } from '@features/alerts/components/NotificationBanner';
 import { UpdateBanner } from '@features/appUpdate/components/UpdateBanner';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -14,6 +16,8 @@ export function StatusBanners({ bannerStyle }: StatusBannersProps) {
     <>
       <OfflineBanner style={bannerStyle} />
       <RefusedActionBanner style={bannerStyle} />
+      <NotificationBanner style={bannerStyle} />
+      <KeepOpenBanner style={bannerStyle} />
       <UpdateBanner style={bannerStyle} />
     </>
   );

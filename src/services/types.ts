@@ -37,6 +37,8 @@ export interface LocalNotification {
   title: string;
   body: string;
   orderId: string;
+  /** Displays it without the chime, in the background too. */
+  isSilent?: boolean;
 }
 
 export type NotificationTarget = Pick<LocalNotification, 'kind' | 'orderId'>;

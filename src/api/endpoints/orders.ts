@@ -49,3 +49,8 @@ export function cancelOrder(
     body,
   });
 }
+
+/** Takes at most 100 `items`. */
+export function postOrdersSeen(items: Schemas['SeenOrder'][]): Promise<void> {
+  return callApi('post', '/orders/seen', { body: { items } });
+}

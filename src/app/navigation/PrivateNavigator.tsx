@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useVendor } from '@features/auth/hooks/useVendor';
+import { ChatScreen } from '@features/chat/screens/ChatScreen';
 import { DishesScreen } from '@features/dishes/screens/DishesScreen';
 import { DishFormScreen } from '@features/dishes/screens/DishFormScreen';
 import { NewListingScreen } from '@features/listings/screens/NewListingScreen';
@@ -40,6 +41,7 @@ export function PrivateNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="NewListing" component={NewListingScreen} />

@@ -22,6 +22,7 @@ export type TabRoutes = {
 export type PrivateRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   OrderDetail: { orderId: string };
+  Chat: { orderId: string };
   OrderHistory: undefined;
   NewListing: { dishId?: string; edits?: DraftEdits } | undefined;
   SameAsYesterday: undefined;

@@ -24,6 +24,8 @@ export interface RefusedAction {
   action: QueuedAction;
   /** The server's explanation, written for the vendor. */
   reason: string;
+  /** Set on a message whose banner was dismissed. Its chat still shows it. */
+  isDismissed?: boolean;
 }
 
 interface QueueState {
@@ -65,10 +67,25 @@ export function settleAction(
   }));
 }
 
-export function dismissRefusedAction(actionId: string): void {
+export function removeRefusedAction(actionId: string): void {
   useQueueStore.setState(({ refusedActions }) => ({
     refusedActions: refusedActions.filter(
       ({ action }) => action.id !== actionId,
+    ),
+  }));
+}
+
+/** Keeps a message, so that its text is lost only by deleting it in the chat. */
+export function dismissRefusedAction(action: QueuedAction): void {
+  if (action.type !== 'chat') {
+    removeRefusedAction(action.id);
+    return;
+  }
+  useQueueStore.setState(({ refusedActions }) => ({
+    refusedActions: refusedActions.map(refusal =>
+      refusal.action.id === action.id
+        ? { ...refusal, isDismissed: true }
+        : refusal,
     ),
   }));
 }

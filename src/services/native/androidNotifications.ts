@@ -25,8 +25,8 @@ export const channels = {
   },
   silent: {
     id: 'silent',
-    name: 'While the app is open',
-    description: "A quiet copy of each alert you've just heard in the app.",
+    name: 'Quiet alerts',
+    description: 'Alerts while the app is open, or with its sound turned off.',
     importance: AndroidImportance.LOW,
     vibration: false,
   },

@@ -6,7 +6,7 @@ import {
   VisionCamera,
 } from 'react-native-vision-camera';
 import type { Camera, CameraViewProps, PermissionStatus } from '../types';
-import { useIsAppInForeground } from './appState';
+import { useIsAppInForeground } from '@utils/appState';
 import { PHOTO_QUALITY } from './photos';
 
 function CameraView({ ref, style, onError }: CameraViewProps): ReactElement {

@@ -2,7 +2,7 @@ import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { ForegroundService } from '../types';
 import { channels, createAndroidOptions } from './androidNotifications';
-import { isAppInForeground, subscribeToAppState } from './appState';
+import { isAppInForeground, subscribeToAppState } from '@utils/appState';
 
 async function displayServiceNotification(): Promise<void> {
   await notifee.displayNotification({

@@ -62,6 +62,14 @@ describe('showLocal on Android', () => {
     expect(channel).toMatchObject({ id, sound: 'chime', importance: 4 });
   });
 
+  it('is silent in the background with isSilent', async () => {
+    const { channel } = await showAlert('android', 'background', {
+      isSilent: true,
+    });
+
+    expect(channel).not.toHaveProperty('sound');
+  });
+
   it('is silent in the foreground', async () => {
     const { channel } = await showAlert('android', 'active');
 

@@ -15,7 +15,7 @@ import {
   createAndroidOptions,
   escapeNotificationText,
 } from './androidNotifications';
-import { isAppInForeground } from './appState';
+import { isAppInForeground } from '@utils/appState';
 import { CHIME_FILE_NAME } from './chime';
 import { listenToNotificationEvents } from './notificationEvents';
 
@@ -28,7 +28,8 @@ const FIRST_ANDROID_API_WITH_PROMPT = 33;
 function createAndroidNotification(alert: LocalNotification): Notification {
   const audibleChannel =
     alert.kind === 'message' ? channels.messages : channels.orders;
-  const channel = isAppInForeground() ? channels.silent : audibleChannel;
+  const channel =
+    alert.isSilent || isAppInForeground() ? channels.silent : audibleChannel;
   const body = escapeNotificationText(alert.body);
   return {
     title: escapeNotificationText(alert.title),
@@ -46,7 +47,7 @@ function createIosNotification(alert: LocalNotification): Notification {
     title: alert.title,
     body: alert.body,
     ios: {
-      sound: CHIME_FILE_NAME,
+      ...(!alert.isSilent && { sound: CHIME_FILE_NAME }),
       threadId: alert.orderId,
       foregroundPresentationOptions: {
         alert: false,

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import SoundPlayer from 'react-native-sound';
 import type { Sound } from '../types';
-import { isAppInForeground } from './appState';
+import { isAppInForeground } from '@utils/appState';
 import { CHIME_FILE_NAME } from './chime';
 
 function loadChime(): Promise<SoundPlayer> {

@@ -17,7 +17,8 @@ export function RefusedActionBanner({
   style,
 }: RefusedActionBannerProps) {
   const refusals = useRefusedActions().filter(
-    ({ action }) => orderId === undefined || action.orderId === orderId,
+    ({ action, isDismissed }) =>
+      !isDismissed && (orderId === undefined || action.orderId === orderId),
   );
   if (refusals.length === 0) {
     return null;
@@ -33,7 +34,7 @@ export function RefusedActionBanner({
       message={hasMore ? `${reason} (1 of ${refusals.length})` : reason}
       action={{
         label: hasMore ? 'Next' : 'Dismiss',
-        onPress: () => dismissRefusedAction(action.id),
+        onPress: () => dismissRefusedAction(action),
       }}
       style={style}
     />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import type { Order } from '@api/endpoints/orders';
 import { Card, Row } from '@components/ui';
+import { ChatButton } from '@features/chat/components/ChatButton';
 import { formatPence } from '@utils/money';
 import { formatTime } from '@utils/time';
 import { formatCustomer, formatOrderLabel, formatStatus } from '../orderText';
@@ -37,6 +38,7 @@ export const EndedOrderCard = memo(function EndedOrderCardContent({
           </Row>
         )}
       </OrderSummary>
+      {order.unreadMessageCount > 0 && <ChatButton order={order} hasLabel />}
     </Card>
   );
 });

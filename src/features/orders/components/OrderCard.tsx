@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import type { Order } from '@api/endpoints/orders';
 import { Card, Row } from '@components/ui';
+import { ChatButton } from '@features/chat/components/ChatButton';
 import { formatPence } from '@utils/money';
 import { formatTime } from '@utils/time';
 import type { MainActionHandler } from '../hooks/useMainAction';
@@ -72,6 +73,7 @@ export const OrderCard = memo(function OrderCardContent({
             onAction={onAction}
           />
         )}
+        <ChatButton order={order} />
       </Row>
     </Card>
   );

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { Order } from '@api/endpoints/orders';
+import { useIsCompactLayout } from '@app/theme';
 import { Row } from '@components/ui';
+import { ChatButton } from '@features/chat/components/ChatButton';
 import type { MainActionHandler } from '../hooks/useMainAction';
 import type { MainAction } from '../orderStatus';
 import { MainActionButton } from './MainActionButton';
@@ -18,8 +20,15 @@ export function OrderFooter({
   isBlockingTaps,
   onAction,
 }: OrderFooterProps) {
+  const isCompact = useIsCompactLayout();
+
   return (
     <Row stackWhenCompact style={isBlockingTaps && styles.blocked}>
+      <ChatButton
+        order={order}
+        hasLabel
+        style={(!action || isCompact) && styles.fill}
+      />
       {action && (
         <MainActionButton order={order} action={action} onAction={onAction} />
       )}
@@ -27,4 +36,7 @@ export function OrderFooter({
   );
 }
 
-const styles = StyleSheet.create({ blocked: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  blocked: { pointerEvents: 'none' },
+  fill: { flex: 1 },
+});

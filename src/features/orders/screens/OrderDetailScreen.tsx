@@ -46,14 +46,12 @@ function OrderDetail({ order, onRefresh }: OrderDetailProps) {
       <ScrollScreen
         header={<OrderAppBar order={order} />}
         footer={
-          action && (
-            <OrderFooter
-              order={order}
-              action={action}
-              isBlockingTaps={isBlockingTaps}
-              onAction={performAction}
-            />
-          )
+          <OrderFooter
+            order={order}
+            action={action}
+            isBlockingTaps={isBlockingTaps}
+            onAction={performAction}
+          />
         }
         onRefresh={onRefresh}
       >

@@ -13,12 +13,14 @@ import {
   Text,
 } from '@components/ui';
 import { AlertTips } from '@features/alerts/components/AlertTips';
+import { NotificationBanner } from '@features/alerts/components/NotificationBanner';
 
 import { NotificationSwitch } from '../components/NotificationSwitch';
 
 export function NotificationSettingsScreen() {
   return (
     <ScrollScreen header={<AppBar title="Notifications" />}>
+      <NotificationBanner />
       <SectionHeader title="Alerts" />
       <ListCard>
         <NotificationSwitch
@@ -43,7 +45,7 @@ export function NotificationSettingsScreen() {
           name="notifySound"
           icon={Volume2}
           label="Sound"
-          subtitle="Chime while the app is open"
+          subtitle="Chime with each alert"
         />
       </ListCard>
       <SectionHeader title="Emails" />

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { Unsubscribe } from '../types';
+import type { Unsubscribe } from '@services/types';
 
 /** iOS's `inactive` state, as under Control Centre, counts as the foreground. */
 export function isAppInForeground(): boolean {
