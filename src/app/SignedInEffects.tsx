@@ -8,6 +8,7 @@ import { useListingSync } from '@features/listings/hooks/useListings';
 import { useLiveSessionSync } from '@features/liveMode/hooks/useLiveSession';
 import { useOrderSync } from '@features/orders/hooks/useOrderSync';
 import { useSalesSync } from '@features/sales/hooks/useSalesSync';
+import { useStatementSync } from '@features/statements/hooks/useStatements';
 
 /**
  * Mounted once while signed in, above every private screen. Features add their
@@ -23,6 +24,7 @@ export function SignedInEffects() {
   useActionReplay();
   useAlertEffects();
   useSalesSync();
+  useStatementSync();
 
   return <AlertBanner />;
 }

@@ -12,6 +12,8 @@ import { VerificationStatusScreen } from '@features/onboarding/screens/Verificat
 import { OrderDetailScreen } from '@features/orders/screens/OrderDetailScreen';
 import { OrderHistoryScreen } from '@features/orders/screens/OrderHistoryScreen';
 import { PayoutSetupScreen } from '@features/payoutSetup/screens/PayoutSetupScreen';
+import { PastWeekScreen } from '@features/sales/screens/PastWeekScreen';
+import { PastWeeksScreen } from '@features/sales/screens/PastWeeksScreen';
 import { AboutScreen } from '@features/settings/screens/AboutScreen';
 import { AccountScreen } from '@features/settings/screens/AccountScreen';
 import { BusinessProfileScreen } from '@features/settings/screens/BusinessProfileScreen';
@@ -19,6 +21,8 @@ import { ChangePasswordScreen } from '@features/settings/screens/ChangePasswordS
 import { DeleteAccountScreen } from '@features/settings/screens/DeleteAccountScreen';
 import { EditProfileScreen } from '@features/settings/screens/EditProfileScreen';
 import { NotificationSettingsScreen } from '@features/settings/screens/NotificationSettingsScreen';
+import { PayoutsScreen } from '@features/statements/screens/PayoutsScreen';
+import { StatementScreen } from '@features/statements/screens/StatementScreen';
 import type { PrivateRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -54,6 +58,10 @@ export function PrivateNavigator() {
       <Stack.Screen name="LiveMode" component={LiveModeScreen} />
       <Stack.Screen name="Dishes" component={DishesScreen} />
       <Stack.Screen name="DishForm" component={DishFormScreen} />
+      <Stack.Screen name="PastWeeks" component={PastWeeksScreen} />
+      <Stack.Screen name="PastWeek" component={PastWeekScreen} />
+      <Stack.Screen name="Payouts" component={PayoutsScreen} />
+      <Stack.Screen name="Statement" component={StatementScreen} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen
         name="VerificationStatus"

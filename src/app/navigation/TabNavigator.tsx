@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import { ListingsScreen } from '@features/listings/screens/ListingsScreen';
 import { useNewOrderCount } from '@features/orders/hooks/useNewOrderCount';
 import { OrdersScreen } from '@features/orders/screens/OrdersScreen';
+import { SalesScreen } from '@features/sales/screens/SalesScreen';
 import { MoreScreen } from '@features/settings/screens/MoreScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -39,6 +41,15 @@ export function TabNavigator() {
         component={ListingsScreen}
         options={{
           tabBarIcon: ({ color, size }) => <Tag color={color} size={size} />,
+        }}
+      />
+      <Tab.Screen
+        name="Sales"
+        component={SalesScreen}
+        options={{
+          tabBarIcon: ({ color, size }) => (
+            <ChartColumn color={color} size={size} />
+          ),
         }}
       />
       <Tab.Screen

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Dish } from '@api/endpoints/dishes';
+import type { DateRange } from '@api/endpoints/sales';
+import type { Statement } from '@api/endpoints/statements';
 import type { CodePurpose } from '@features/auth/validation';
 import type { DraftEdits } from '@features/listings/listingDraft';
 
@@ -16,6 +18,7 @@ export type PublicRoutes = {
 export type TabRoutes = {
   Orders: undefined;
   Listings: undefined;
+  Sales: undefined;
   More: undefined;
 };
 
@@ -31,6 +34,10 @@ export type PrivateRoutes = {
   Dishes: undefined;
   /** Edits `dish`, or adds one. With `isForListing`, New listing then selects it. */
   DishForm: { dish?: Dish; name?: string; isForListing?: boolean };
+  PastWeeks: undefined;
+  PastWeek: DateRange;
+  Payouts: undefined;
+  Statement: Pick<Statement, 'id' | 'periodStart' | 'periodEnd'>;
   Onboarding: undefined;
   VerificationStatus: undefined;
   PayoutSetup: undefined;

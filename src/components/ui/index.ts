@@ -7,6 +7,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, type ButtonProps, type ButtonVariant } from './Button';
 export { Card } from './Card';
+export { CardList } from './CardList';
 export { Checkbox } from './Checkbox';
 export { CheckIndicator } from './CheckIndicator';
 export { Chip } from './Chip';
@@ -35,6 +36,7 @@ export {
   PageIntroduction,
   type PageIntroductionProps,
 } from './PageIntroduction';
+export { createPagingProps } from './pagingProps';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
 export { PullToRefresh } from './PullToRefresh';

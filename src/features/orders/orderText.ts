@@ -1,7 +1,9 @@
 import type { Order } from '@api/endpoints/orders';
 
 /** "2 × Katsu curry" */
-export function formatOrderItems(order: Order): string {
+export function formatOrderItems(
+  order: Pick<Order, 'quantity' | 'dishName'>,
+): string {
   return `${order.quantity} × ${order.dishName}`;
 }
 
@@ -15,7 +17,7 @@ export function formatOrderLabel(order: Order): string {
   return `${formatOrderItems(order)} for ${formatCustomer(order)}`;
 }
 
-export function formatFulfilment(order: Order): string {
+export function formatFulfilment(order: Pick<Order, 'fulfilment'>): string {
   return order.fulfilment === 'delivery' ? 'Delivery' : 'Collect';
 }
 

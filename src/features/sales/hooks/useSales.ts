@@ -6,6 +6,7 @@ import {
 } from '@api/endpoints/sales';
 import type { DateRange } from '@api/endpoints/sales';
 import { createPagedListOptions } from '@api/pagination';
+import { restartQueries } from '@api/queryClient';
 
 /** The prefix of every query that changes when an order becomes payable. */
 export const SALES_QUERY_KEY = ['sales'];
@@ -33,4 +34,8 @@ export function useDishSales(range: DateRange) {
     queryKey: [...DISH_SALES_QUERY_KEY, range.startDate, range.endDate],
     queryFn: async () => (await fetchDishSales(range)).items,
   });
+}
+
+export function refreshSales(): Promise<void> {
+  return restartQueries(SALES_QUERY_KEY);
 }

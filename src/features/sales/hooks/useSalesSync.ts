@@ -4,7 +4,7 @@ import type { Order } from '@api/endpoints/orders';
 import { restartQueries } from '@api/queryClient';
 import { useSocketEvent } from '@api/socket';
 import { currentOrdersOptions } from '@features/orders/orderCache';
-import { DISH_SALES_QUERY_KEY, SALES_QUERY_KEY } from './useSales';
+import { DISH_SALES_QUERY_KEY, refreshSales } from './useSales';
 
 function createPayableFingerprint(orders: Order[]): string {
   return orders
@@ -27,7 +27,7 @@ export function useSalesSync(): void {
 
   useEffect(() => {
     if (![undefined, fingerprint].includes(previousFingerprint.current)) {
-      restartQueries(SALES_QUERY_KEY);
+      refreshSales();
     }
     previousFingerprint.current = fingerprint;
   }, [fingerprint]);

@@ -5,6 +5,7 @@ import { useVendor } from '@features/auth/hooks/useVendor';
 import { DishesRow } from '@features/dishes/components/DishesRow';
 import { LiveModeRow } from '@features/liveMode/components/LiveModeRow';
 import { OrderHistoryRow } from '@features/orders/components/OrderHistoryRow';
+import { PayoutsRow } from '@features/statements/components/PayoutsRow';
 import { ProfileCard } from '../components/ProfileCard';
 import { SettingsSection } from '../components/SettingsSection';
 import { SetupCard } from '../components/SetupCard';
@@ -24,6 +25,7 @@ export function MoreScreen() {
         <DishesRow />
         <LiveModeRow />
         <OrderHistoryRow />
+        <PayoutsRow />
       </ListCard>
       <SettingsSection />
     </ScrollScreen>
