@@ -19,12 +19,9 @@ def format_period(statement: Statement) -> str:
     return f"{start.day} {start:%b} to {end.day} {end:%b %Y}"
 
 
-def send_statement_email(vendor: Vendor, email: Email) -> None:
-    if vendor.notify_statements_by_email:
-        queue_email(vendor.email, email)
-
-
 def email_statement(vendor: Vendor, statement: Statement) -> None:
+    if not vendor.notify_statements_by_email:
+        return
     orders = "1 order" if statement.order_count == 1 else f"{statement.order_count} orders"
     email = Email(
         subject=f"Your Nowtleft statement for {format_period(statement)}",
@@ -37,10 +34,11 @@ def email_statement(vendor: Vendor, statement: Statement) -> None:
         highlight=format_pence(statement.net_pence),
         footnote="To see every order or share a PDF, open Payouts & statements in the app.",
     )
-    send_statement_email(vendor, email)
+    queue_email(vendor.email, email)
 
 
 def email_payout_failure(vendor: Vendor, statement: Statement) -> None:
+    """It ignores notify_statements_by_email, because the money waits until the vendor acts."""
     email = Email(
         subject="Your Nowtleft payout failed: please check your bank details",
         heading="We couldn't pay you",
@@ -51,4 +49,4 @@ def email_payout_failure(vendor: Vendor, statement: Statement) -> None:
         ],
         footnote="Open Payouts & statements in the app and tap Check bank details.",
     )
-    send_statement_email(vendor, email)
+    queue_email(vendor.email, email)

@@ -232,11 +232,15 @@ def test_failure_is_emailed(failed_payout, mailer):
     assert "£4.05 for 11 Jan to 17 Jan 2027 didn't reach your bank" in mailer.messages[-1].body
 
 
-def test_emails_honour_the_vendors_switch(finished_week, vendor, payout_provider, mailer):
+def test_switch_stops_the_statement_email_but_not_the_failure_email(
+    finished_week, vendor, payout_provider, mailer
+):
     payout_provider.outcome = FAILED
     with transaction():
         vendor.notify_statements_by_email = False
 
     run_statement_jobs()
 
-    assert mailer.messages == []
+    assert [message.subject for message in mailer.messages] == [
+        "Your Nowtleft payout failed: please check your bank details"
+    ]
