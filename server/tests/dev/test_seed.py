@@ -1,10 +1,18 @@
 import pytest
 from sqlalchemy import func, select
 
+from dev.payout_provider import state
 from dev.seed.sample_data import seed_sample_data
+from dev.store import get_redis, get_redis_key
 from nowtleft.database import db
 from nowtleft.vendors.service import find_vendor_by_email
 from tests.clients import create_vendor_client
+
+
+@pytest.fixture(autouse=True)
+def remove_stand_in_payouts():
+    yield
+    get_redis().delete(get_redis_key(state.payouts.name))
 
 
 def get_leeds_items(path):
@@ -58,3 +66,13 @@ def test_seeding_on_the_next_day_replaces_the_open_orders(clock):
     open_orders = [order for order in get_leeds_items("/orders") if order["endedAt"] is None]
     assert [order["createdAt"][:10] for order in open_orders] == ["2027-01-14"] * 4
     assert len(get_leeds_items("/listings?date=2027-01-13")) == 3
+
+
+def test_seeded_statements_have_every_status_and_match_the_sales_on_a_monday(clock):
+    clock.set("2027-01-18T00:01Z")
+
+    seed_sample_data()
+
+    statements, weeks = get_leeds_items("/statements"), get_leeds_items("/sales/weeks")
+    assert [item["status"] for item in statements] == ["pending", "failed", *["paid"] * 4]
+    assert [item["netPence"] for item in statements] == [week["netPence"] for week in weeks]
