@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { submitBankDetails } from './support/accounts';
 import { createListing } from './support/factories';
 import { expect, test } from './support/fixtures';
 import {
@@ -76,11 +77,7 @@ test.describe('a week with three £5.00 orders', () => {
       .getByLabel('Current password', { exact: true })
       .fill(vendor.password);
     await page.getByRole('button', { name: 'Continue' }).click();
-    const hostedPage = page.frameLocator('iframe');
-    await hostedPage.getByLabel('Account holder').fill('Dill & Bay');
-    await hostedPage.getByLabel('Sort code').fill('200000');
-    await hostedPage.getByLabel('Account number').fill('55779911');
-    await hostedPage.getByRole('button', { name: 'Save bank details' }).click();
+    await submitBankDetails(page.frameLocator('iframe'));
     await page.getByRole('button', { name: 'Done' }).click();
     await devApi.runJobs();
 
