@@ -5,7 +5,7 @@ import { getServerNow } from '@api/serverClock';
 import { spacing } from '@app/theme';
 import {
   AppBar,
-  Button,
+  createPagingProps,
   EmptyState,
   listContentStyle,
   ListGap,
@@ -46,12 +46,6 @@ function PastListingRow({ listing, previousListing }: PastListingRowProps) {
 export function PastListingsScreen() {
   const query = usePastListings();
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <Screen header={<AppBar title="Past listings" />}>
       <QueryBoundary
@@ -78,18 +72,8 @@ export function PastListingsScreen() {
               )}
               contentContainerStyle={listContentStyle}
               ItemSeparatorComponent={ListGap}
-              ListFooterComponent={
-                query.hasNextPage ? (
-                  <Button
-                    label="Show older"
-                    variant="text"
-                    loading={query.isFetchingNextPage}
-                    onPress={loadNextPage}
-                  />
-                ) : null
-              }
               refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-              onEndReached={loadNextPage}
+              {...createPagingProps(query)}
             />
           )
         }

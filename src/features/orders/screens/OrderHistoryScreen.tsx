@@ -7,7 +7,7 @@ import type { PrivateScreenProps } from '@app/navigation/routes';
 import { spacing } from '@app/theme';
 import {
   AppBar,
-  Button,
+  createPagingProps,
   EmptyState,
   listContentStyle,
   PullToRefresh,
@@ -29,12 +29,6 @@ export function OrderHistoryScreen({
     () => createHistoryRows(query.data ?? [], today),
     [query.data, today],
   );
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
 
   return (
     <Screen header={<AppBar title="Order history" />}>
@@ -63,22 +57,8 @@ export function OrderHistoryScreen({
               )}
               contentContainerStyle={listContentStyle}
               refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-              onEndReached={loadNextPage}
+              {...createPagingProps(query)}
               ListHeaderComponent={<OfflineBanner style={styles.banner} />}
-              ListFooterComponent={
-                query.hasNextPage ? (
-                  <Button
-                    label={
-                      query.isFetchNextPageError
-                        ? "Couldn't load more. Try again"
-                        : 'Show more'
-                    }
-                    variant="text"
-                    loading={query.isFetching}
-                    onPress={loadNextPage}
-                  />
-                ) : null
-              }
             />
           )
         }
