@@ -40,7 +40,7 @@ const serverOptions = {
 const commands = [
   {
     name: 'api',
-    command: `.venv/bin/gunicorn -c gunicorn.conf.py -b ${bindHost}:${API_PORT} --reload --no-control-socket --graceful-timeout 1 dev.wsgi:app`,
+    command: `.venv/bin/gunicorn -c python:nowtleft.gunicorn_config --logger-class gunicorn.glogging.Logger -b ${bindHost}:${API_PORT} --reload --graceful-timeout 1 dev.wsgi:app`,
     ...serverOptions,
   },
   {

@@ -107,7 +107,7 @@ export class Stack {
   ): Promise<ChildProcess> {
     const { host } = new URL(url);
     const child = this.startProcess(
-      `gunicorn -c gunicorn.conf.py -b ${host} --no-control-socket --graceful-timeout 1 ${moduleName}:app`,
+      `gunicorn -c python:nowtleft.gunicorn_config -b ${host} --graceful-timeout 1 ${moduleName}:app`,
       environment,
     );
     const startup = new AbortController();

@@ -23,6 +23,9 @@ class DevelopmentConfig(Config):
     smtp_host: str = "localhost"
     mail_sender: str = "Nowtleft <hello@nowtleft.example>"
     auth_rate_limit_per_ip: str = "10000 per minute"
+    public_requests_per_minute: int = 1_000_000
+    vendor_requests_per_minute: int = 1_000_000
+    socket_packets_per_minute: int = 1_000_000
     payout_provider_url: str = Field(
         default_factory=lambda settings: settings["public_url"] + PAYOUT_PROVIDER_PATH
     )

@@ -7,4 +7,5 @@ from nowtleft.database import db
 with db.engine.connect() as connection:
     context.configure(connection=connection, target_metadata=db.metadata)
     with context.begin_transaction():
+        context.execute("SET LOCAL statement_timeout = 0")
         context.run_migrations()

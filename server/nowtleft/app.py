@@ -3,9 +3,12 @@
 from flask import Flask
 
 from nowtleft.account import routes as account_routes
+from nowtleft.api.body_limits import init_body_limits
 from nowtleft.api.error_handlers import init_error_handlers
 from nowtleft.api.http import init_http
 from nowtleft.api.rate_limits import init_rate_limits
+from nowtleft.api.request_logging import init_request_logging
+from nowtleft.api.traffic_limits import init_traffic_limits
 from nowtleft.auth import routes as auth_routes
 from nowtleft.auth import sockets as auth_sockets
 from nowtleft.auth import tasks as auth_tasks  # noqa: F401
@@ -78,11 +81,14 @@ def create_app(config: Config, services: Services) -> Flask:
     app.secret_key = config.secret_key.get_secret_value()
     app.extensions.update(config=config, services=services)
 
+    init_request_logging(app)
+    init_traffic_limits(app)
+    init_body_limits(app)
     init_database(app, config)
     init_celery(app, config)
     init_mail(app, config)
     init_photo_storage(app, config)
-    init_jwt(app)
+    init_jwt(app, config)
     init_rate_limits(app, config)
     init_api(app, BLUEPRINTS)
     app.register_blueprint(live_page.blueprint)

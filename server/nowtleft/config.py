@@ -1,10 +1,11 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import Field, SecretStr, field_validator
+from limits import parse_many
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 APP_VERSION_PATTERN = r"^[0-9]+(\.[0-9]+)*$"
@@ -24,13 +25,14 @@ class Config(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     secret_key: SecretStr = Field(min_length=32)
-    public_url: str
+    public_url: str = Field(pattern=r"^https?://[^/\s]+/?$")
     checkout_url: str
     cors_origins: Annotated[list[str], NoDecode] = []
-    trusted_proxy_count: int = 0
+    trusted_proxy_count: NonNegativeInt = 0
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     database_url: str
-    database_pool_size: int = 10
+    database_pool_size: PositiveInt = 10
     redis_url: str
     redis_namespace: str = "nowtleft"
     photo_storage_url: str = "var/photos"
@@ -54,6 +56,16 @@ class Config(BaseSettings):
     android_store_url: str = "https://play.google.com/store/apps/details?id=uk.nowtleft.vendor"
 
     auth_rate_limit_per_ip: str = "30 per 10 minutes"
+    public_requests_per_minute: PositiveInt = 1200
+    vendor_requests_per_minute: PositiveInt = 1200
+    socket_packets_per_minute: PositiveInt = 300
+
+    @field_validator("auth_rate_limit_per_ip")
+    @classmethod
+    def validate_rate_limit(cls, value: str) -> str:
+        """Flask-Limiter would ignore a limit that it cannot parse."""
+        parse_many(value)
+        return value
 
     @field_validator("cors_origins", mode="before")
     @classmethod

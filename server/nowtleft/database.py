@@ -6,18 +6,30 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from pathlib import Path
-from typing import Any, ClassVar
+from time import monotonic
+from typing import Any, ClassVar, cast
 from uuid import UUID, uuid4
 
+import psycopg
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from nowtleft.config import Config
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+SESSION_OPTIONS = (
+    "-c timezone=UTC -c statement_timeout=15s -c lock_timeout=10s "
+    "-c idle_in_transaction_session_timeout=60s"
+)
+POOL_TIMEOUT_SECONDS = 10
+PING_AFTER_IDLE_SECONDS = 1
 
 logger = logging.getLogger(__name__)
 
@@ -54,6 +66,21 @@ class Model(DeclarativeBase):
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
 
 
+def record_checkin_time(_connection: object, pool_entry: ConnectionPoolEntry) -> None:
+    pool_entry.info["checked_in_at"] = monotonic()
+
+
+def ping_idle_connection(
+    connection: psycopg.Connection[Any], pool_entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Replace a connection that a restart closed. pool_pre_ping would also ping busy ones."""
+    if monotonic() - pool_entry.info.get("checked_in_at", monotonic()) > PING_AFTER_IDLE_SECONDS:
+        try:
+            db.engine.dialect.do_ping(cast(DBAPIConnection, connection))
+        except psycopg.Error as error:
+            raise InvalidatePoolError from error
+
+
 def init_database(app: Flask, config: Config) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = make_url(config.database_url).set(
         drivername="postgresql+psycopg"
@@ -62,7 +89,15 @@ def init_database(app: Flask, config: Config) -> None:
         "pool_size": config.database_pool_size,
         "max_overflow": 0,
         "hide_parameters": True,
-        "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+        "pool_timeout": POOL_TIMEOUT_SECONDS,
+        "pool_events": [(record_checkin_time, "checkin"), (ping_idle_connection, "checkout")],
+        "connect_args": {
+            "options": SESSION_OPTIONS,
+            "connect_timeout": 5,
+            # These two end a connection to a host that vanished without closing it.
+            "keepalives_idle": 10,
+            "tcp_user_timeout": 20_000,
+        },
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

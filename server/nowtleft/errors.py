@@ -60,6 +60,10 @@ class FieldError(InvalidInputError):
 class RateLimitError(ApiError):
     status_code = 429
 
+    def __init__(self, message: str, retry_after_seconds: int) -> None:
+        super().__init__("rate_limited", message)
+        self.retry_after_seconds = retry_after_seconds
+
 
 class UnavailableError(ApiError):
     status_code = 503

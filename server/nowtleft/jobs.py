@@ -6,12 +6,26 @@ from typing import Any
 
 from celery import Celery, Task, shared_task
 from flask import Flask, current_app
+from kombu.exceptions import OperationalError
+from redis import RedisError
 
+from nowtleft.circuit_breaker import CircuitBreaker
 from nowtleft.config import Config
 from nowtleft.database import call_after_commit
 from nowtleft.services import get_services
 
 TASK_TIME_LIMIT_SECONDS = 600
+
+DEFAULT_QUEUE = "jobs"
+QUEUES_BY_TASK_PATTERN = {
+    "nowtleft.mail.*": "mail",
+    "nowtleft.payouts.*": "payouts",
+    "nowtleft.statements.attempts.send_payout": "payouts",
+    "nowtleft.statements.tasks.send_pending_payouts": "payouts",
+}
+"""A task that waits for another company's server has its own queue, so that it delays no other."""
+
+broker_circuit = CircuitBreaker("queueing a task", (OperationalError, RedisError))
 
 periodic_job_intervals: dict[str, timedelta] = {}
 
@@ -43,6 +57,12 @@ def init_celery(app: Flask, config: Config) -> None:
             "max_retries": 0,
         },
         broker_connection_max_retries=None,
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues={
+            name: {"exchange": name, "routing_key": name}
+            for name in {DEFAULT_QUEUE, *QUEUES_BY_TASK_PATTERN.values()}
+        },
+        task_routes={pattern: {"queue": name} for pattern, name in QUEUES_BY_TASK_PATTERN.items()},
         task_publish_retry=False,
         task_ignore_result=True,
         task_soft_time_limit=TASK_TIME_LIMIT_SECONDS,
@@ -67,7 +87,7 @@ def get_celery() -> Celery:
 
 
 def send_task(task_name: str, arguments: tuple[str, ...]) -> None:
-    get_celery().tasks[task_name].apply_async(arguments)
+    broker_circuit.call(lambda: get_celery().tasks[task_name].apply_async(arguments))
 
 
 def enqueue_task(task: "Task[Any, Any]", *arguments: str) -> None:

@@ -1,14 +1,23 @@
-"""The real implementation of each service."""
+"""The application with the real implementation of each service."""
 
+import logging
 from datetime import UTC, datetime
 
+from flask import Flask
+from pydantic import ValidationError
+
+from nowtleft.app import create_app
 from nowtleft.config import Config
 from nowtleft.jobs import send_task
+from nowtleft.logs import configure_logging
 from nowtleft.mail.smtp import send_by_smtp
 from nowtleft.payouts.http_provider import HttpPayoutProvider
 from nowtleft.realtime.managers import create_event_publisher, create_socket_manager
 from nowtleft.services import Services
 from nowtleft.system.releases import get_configured_releases
+from nowtleft.task_logging import init_task_logging
+
+logger = logging.getLogger(__name__)
 
 
 def create_payout_provider(config: Config) -> HttpPayoutProvider:
@@ -29,3 +38,21 @@ def create_services(config: Config) -> Services:
         payout_provider=create_payout_provider(config),
         get_releases=lambda: get_configured_releases(config),
     )
+
+
+def load_config() -> Config:
+    """Log the name of each bad setting, since the log shows only an exception's type."""
+    try:
+        return Config()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        logger.critical("invalid settings: %s", "; ".join(problems))
+        raise
+
+
+def create_production_app() -> Flask:
+    configure_logging()
+    config = load_config()
+    logging.getLogger().setLevel(config.log_level)
+    init_task_logging()
+    return create_app(config, create_services(config))

@@ -1,8 +1,5 @@
 """Production entry point of the Celery worker and scheduler."""
 
-from nowtleft.app import create_app
-from nowtleft.config import Config
-from nowtleft.production import create_services
+from nowtleft.production import create_production_app
 
-config = Config()
-celery = create_app(config, create_services(config)).extensions["celery"]
+celery = create_production_app().extensions["celery"]

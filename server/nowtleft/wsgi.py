@@ -1,10 +1,7 @@
 """Production entry point of the API and of the flask command."""
 
-from nowtleft.app import create_app
-from nowtleft.config import Config
 from nowtleft.credential_sweep import start_credential_sweep
-from nowtleft.production import create_services
+from nowtleft.production import create_production_app
 
-config = Config()
-app = create_app(config, create_services(config))
+app = create_production_app()
 start_credential_sweep(app)

@@ -5,17 +5,26 @@ from collections.abc import Iterator
 from typing import Any
 
 from flask import Flask, Response, jsonify
+from flask_limiter import RateLimitExceeded
 from marshmallow import ValidationError
+from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, InternalServerError, MethodNotAllowed
 
-from nowtleft.errors import ApiError, FieldError, InvalidInputError, UnavailableError
+from nowtleft.api.body_limits import NESTING_MESSAGE
+from nowtleft.api.rate_limits import get_seconds_until, limiter
+from nowtleft.errors import (
+    ApiError,
+    FieldError,
+    InvalidInputError,
+    RateLimitError,
+    UnavailableError,
+)
 
 HTTP_ERRORS = {
     404: ("not_found", "We couldn't find that."),
     413: ("too_large", "That's too big to send."),
-    429: ("rate_limited", "Too many tries. Please wait a few minutes and try again."),
     500: ("internal_error", "Something went wrong on our side. Please try again."),
 }
 
@@ -51,12 +60,17 @@ def convert_to_api_error(exception: Exception) -> ApiError:
             return exception
         case ValidationError():
             return InvalidInputError(dict(flatten_messages(exception.messages)))
+        case RateLimitExceeded() if limiter.current_limit:
+            return RateLimitError(
+                "Too many tries. Please wait a few minutes and try again.",
+                get_seconds_until(limiter.current_limit.reset_at),
+            )
         case HTTPException():
             return convert_http_exception(exception)
         case RecursionError():
-            return FieldError("body", "The JSON is nested too deeply.")
-        case OperationalError() | PoolTimeoutError():
-            logger.error("database unavailable", exc_info=exception)
+            return FieldError("body", NESTING_MESSAGE)
+        case OperationalError() | PoolTimeoutError() | RedisError():
+            logger.error("PostgreSQL or Redis is unavailable", exc_info=exception)
             return UnavailableError("unavailable", "We're having trouble. Please try again soon.")
         case _:
             logger.error("unhandled exception", exc_info=exception)
@@ -67,6 +81,8 @@ def create_error_response(exception: Exception) -> Response:
     error = convert_to_api_error(exception)
     response = jsonify(error.to_dict())
     response.status_code = error.status_code
+    if isinstance(error, RateLimitError):
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
     if isinstance(exception, MethodNotAllowed):
         response.allow.update(exception.valid_methods or ())
     return response

@@ -1,14 +1,21 @@
-"""Request rate limits, counted in Redis, or in each process while Redis is down."""
+"""Limits on sign-in attempts, counted in Redis, or in each process while Redis is down."""
+
+from math import ceil
+from time import time
 
 from flask import Flask
 from flask_limiter import Limiter
-from flask_limiter.util import get_remote_address
 
+from nowtleft.api.traffic_limits import get_client_network
 from nowtleft.config import Config
 
 REDIS_TIMEOUT_SECONDS = 0.5
 
-limiter = Limiter(get_remote_address)
+limiter = Limiter(get_client_network)
+
+
+def get_seconds_until(timestamp: float) -> int:
+    return max(1, ceil(timestamp - time()))
 
 
 def init_rate_limits(app: Flask, config: Config) -> None:

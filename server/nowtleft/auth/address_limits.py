@@ -2,7 +2,7 @@
 
 from limits import parse_many
 
-from nowtleft.api.rate_limits import limiter
+from nowtleft.api.rate_limits import get_seconds_until, limiter
 from nowtleft.errors import RateLimitError
 from nowtleft.signing import calculate_keyed_hash
 
@@ -15,8 +15,10 @@ class AddressLimit:
 
     def count_attempt(self, email: str) -> None:
         key = calculate_keyed_hash(self.name, email)
-        if not all(limiter.limiter.hit(limit, key) for limit in self.limits):
-            raise RateLimitError("rate_limited", self.message)
+        for limit in self.limits:
+            if not limiter.limiter.hit(limit, key):
+                reset_time = limiter.limiter.get_window_stats(limit, key).reset_time
+                raise RateLimitError(self.message, get_seconds_until(reset_time))
 
     def reset_count(self, email: str) -> None:
         for limit in self.limits:

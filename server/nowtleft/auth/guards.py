@@ -7,12 +7,14 @@ from uuid import UUID
 from flask import Flask, Response
 from flask_jwt_extended import JWTManager, get_current_user, jwt_required
 from flask_smorest import Blueprint
+from jwt import Key
 
 from nowtleft.api.error_handlers import create_error_response
 from nowtleft.api.rate_limits import limiter
+from nowtleft.api.traffic_limits import count_vendor_request, exempt_from_public_limit
 from nowtleft.auth.models import AuthSession
 from nowtleft.auth.sessions import find_active_session
-from nowtleft.config import get_config
+from nowtleft.config import Config, get_config
 from nowtleft.errors import UnauthenticatedError
 from nowtleft.vendors.models import Vendor
 
@@ -23,9 +25,17 @@ def create_unauthenticated_response(*_: Any) -> Response:
     return create_error_response(UnauthenticatedError())
 
 
-def init_jwt(app: Flask) -> None:
+def find_token_session(_header: dict[str, Any], claims: dict[str, Any]) -> AuthSession | None:
+    count_vendor_request(claims["sub"])
+    return find_active_session(UUID(claims["sub"]))
+
+
+def init_jwt(app: Flask, config: Config) -> None:
+    signing_key = Key.load(config.secret_key.get_secret_value(), "HS256")
     jwt = JWTManager(app)
-    jwt.user_lookup_loader(lambda _, claims: find_active_session(UUID(claims["sub"])))
+    jwt.encode_key_loader(lambda _identity: signing_key)
+    jwt.decode_key_loader(lambda _header, _claims: signing_key)
+    jwt.user_lookup_loader(find_token_session)
     jwt.unauthorized_loader(create_unauthenticated_response)
     jwt.invalid_token_loader(create_unauthenticated_response)
     jwt.expired_token_loader(create_unauthenticated_response)
@@ -34,7 +44,8 @@ def init_jwt(app: Flask) -> None:
 
 def vendor_required(view: View) -> View:
     """Require a vendor's token. Apply it above the decorators that parse the request."""
-    return Blueprint.doc(security=[{"vendorToken": []}])(cast(View, jwt_required()(view)))
+    guarded_view = exempt_from_public_limit(cast(View, jwt_required()(view)))
+    return Blueprint.doc(security=[{"vendorToken": []}])(guarded_view)
 
 
 def limit_attempts_per_ip(view: View) -> View:

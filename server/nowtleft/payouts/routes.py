@@ -42,7 +42,8 @@ def create_onboarding_link(body: dict[str, Any]) -> accounts.OnboardingLink:
 @blueprint.response(200, {"type": "string"}, content_type="text/html")
 def get_return_page() -> Response:
     """Get the page that a browser shows after the provider's page"""
-    return Response(render_template("payouts/return.html", result=request.args.get("result")))
+    page = render_template("payouts/return.html", result=request.args.get("result"))
+    return Response(page, headers={"Content-Security-Policy": "default-src 'self'"})
 
 
 @blueprint.post("/payouts/webhook")

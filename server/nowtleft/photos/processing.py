@@ -9,7 +9,7 @@ from PIL import Image, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 from werkzeug.datastructures import FileStorage
 
-from nowtleft.api.http import MAXIMUM_BODY_BYTES
+from nowtleft.api.body_limits import MAXIMUM_BODY_BYTES
 from nowtleft.errors import FieldError
 from nowtleft.thread_pool import run_in_thread_pool
 

@@ -7,6 +7,7 @@ from typing import Any, TypeVar, cast
 from flask import g, request
 from flask_smorest import Blueprint
 
+from nowtleft.api.traffic_limits import exempt_from_public_limit
 from nowtleft.errors import ForbiddenError, UnauthenticatedError
 from nowtleft.platform_keys.models import Scope
 from nowtleft.platform_keys.service import find_active_key
@@ -25,6 +26,7 @@ def platform_key_required(*accepted_scopes: Scope) -> Callable[[View], View]:
     """Require a key with one of accepted_scopes. Apply it above the parsing decorators."""
 
     def decorate_view(view: View) -> View:
+        @exempt_from_public_limit
         @wraps(view)
         def authenticate_key(*args: Any, **kwargs: Any) -> Any:
             key = find_active_key(request.headers.get("X-API-Key", ""))

@@ -1,19 +1,29 @@
 """The Socket.IO server and the wrapper for acknowledged client events."""
 
 from collections.abc import Callable
+from secrets import token_hex
 from typing import Any
 from urllib.parse import urlsplit
 
 from flask import Flask
 from flask_socketio import SocketIO
 from marshmallow import Schema
+from socketio.exceptions import ConnectionRefusedError
 
+from nowtleft.api.body_limits import validate_json_shape
 from nowtleft.api.error_handlers import convert_to_api_error
 from nowtleft.config import Config
 from nowtleft.database import transaction
+from nowtleft.logs import request_id
+from nowtleft.realtime.limits import limit_handshakes, limit_packets
 from nowtleft.services import Services
 
 MAXIMUM_PACKET_BYTES = 16 * 1024
+
+
+def refuse_connection(exception: Any) -> None:
+    """Answer a handshake whose handler failed, which would otherwise wait forever."""
+    raise ConnectionRefusedError(convert_to_api_error(exception).code)
 
 
 def create_socketio(app: Flask, config: Config, services: Services) -> SocketIO:
@@ -30,7 +40,11 @@ def create_socketio(app: Flask, config: Config, services: Services) -> SocketIO:
         "max_http_buffer_size": MAXIMUM_PACKET_BYTES,
         "transports": ["websocket"],
     }
-    return SocketIO(app, **options)
+    socketio = SocketIO(app, **options)
+    socketio.on_error_default(refuse_connection)
+    limit_handshakes(app)
+    limit_packets(services.socket_manager.server, config.socket_packets_per_minute)
+    return socketio
 
 
 def create_event_handler(
@@ -42,7 +56,9 @@ def create_event_handler(
     """
 
     def handle_event(payload: Any = None, *_: Any) -> dict[str, Any]:
+        request_id.set(token_hex(16))
         try:
+            validate_json_shape(payload)
             with transaction():
                 result = handle_payload(schema.load(payload))
         except Exception as exception:

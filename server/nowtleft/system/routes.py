@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from nowtleft import clock
 from nowtleft.api.schemas import ResponseSchema
+from nowtleft.api.traffic_limits import exempt_from_public_limit
 from nowtleft.database import db
 from nowtleft.services import get_services
 from nowtleft.system.releases import Release
@@ -55,6 +56,7 @@ def get_readiness() -> dict[str, str]:
 
 
 @blueprint.get("/health/live")
+@exempt_from_public_limit
 @blueprint.response(204)
 def get_liveness() -> None:
     """Check that the process is answering"""
