@@ -17,7 +17,7 @@ REDACTED = "[redacted]"
 MAXIMUM_CAUSE_COUNT = 5
 
 PREFORMATTED_INPUT = re.compile(
-    r"(?<=Invalid request from ).*|.*(?= is not an accepted origin)", re.S
+    r"(?<=Invalid request from ).*|^.+(?= is not an accepted origin)", re.S
 )
 """The client's input in the messages that gunicorn and Engine.IO format before logging."""
 
