@@ -49,6 +49,7 @@ class Statement(Model):
     __table_args__ = (
         CheckConstraint("gross_pence = fee_pence + net_pence", name="amounts_balance"),
         UniqueConstraint("vendor_id", "period_start"),
+        Index(None, "period_start", "vendor_id"),
         Index("ix_statements_unpaid", "vendor_id", postgresql_where=text("status <> 'paid'")),
     )
 
