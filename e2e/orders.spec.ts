@@ -85,13 +85,13 @@ test("acceptance check 6: collecting with the code raises the day's earnings", a
   const listing = await createListing(vendor);
   const order = await placeOrder(platformApi, listing, { quantity: 2 });
   const page = await phone.open(vendor);
+  await expect(page.getByLabel('Earned today: £0.00')).toBeVisible();
+
+  await markReady(page, order);
   await page.getByRole('tab', { name: 'Sales' }).click();
   await page.getByRole('radio', { name: 'Today' }).click();
   await expect(page.getByText('You earned today£0.00')).toBeVisible();
   await page.getByRole('tab', { name: 'Orders' }).click();
-  await expect(page.getByLabel('Earned today: £0.00')).toBeVisible();
-
-  await markReady(page, order);
   await markCollected(page, order);
 
   await expect(getOrderCard(page, order)).toContainText('Collected');
