@@ -172,7 +172,12 @@ test('a long statement and its PDF', async ({
   const page = await phone.open(vendor);
   await openStatement(page, '14–20 Jun');
   await expect(page.getByText('Net for the week')).toBeVisible();
+  expect(await page.getByText('1 × ').count()).toBeLessThan(50);
   await capture('statement-long', { height: 1600 });
+
+  await page.getByText('Net for the week').hover();
+  await page.mouse.wheel(0, 12_000);
+  await capture('statement-long-scrolled');
 
   const download = page.waitForEvent('download');
   await tapButton(page, 'Share as PDF');

@@ -298,6 +298,12 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_statements_period_start_vendor_id"),
+        "statements",
+        ["period_start", "vendor_id"],
+        unique=False,
+    )
+    op.create_index(
         "ix_statements_unpaid",
         "statements",
         ["vendor_id"],
@@ -820,6 +826,7 @@ def downgrade() -> None:
         table_name="statements",
         postgresql_where=sa.text("status <> 'paid'"),
     )
+    op.drop_index(op.f("ix_statements_period_start_vendor_id"), table_name="statements")
     op.drop_table("statements")
     op.drop_table("pending_changes")
     op.drop_index(

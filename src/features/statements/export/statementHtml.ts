@@ -10,7 +10,7 @@ import {
 } from '../statementText';
 import { html } from './html';
 import type { Markup } from './html';
-import { STATEMENT_STYLES } from './statementStyles';
+import { createStatementStyles } from './statementStyles';
 
 const FEE_EXPLANATION =
   "The fee is 10% of each order, to the nearest penny. Delivery fees are paid by the customer and aren't included. Times are UK time.";
@@ -94,7 +94,9 @@ export function createStatementHtml(
     .map(formatDateWithYear)
     .join(' – ');
   const notes = [FEE_EXPLANATION, ...getLabelExplanations(statement.lines)];
-  const styleSheet = { source: `<style>${STATEMENT_STYLES}</style>` };
+  const styleSheet = {
+    source: `<style>${createStatementStyles(period)}</style>`,
+  };
 
   return html`<!DOCTYPE html>
     <html lang="en-GB">

@@ -6,11 +6,13 @@ const FONT_FAMILY =
   "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
 const PAGE_FOOTER = `font: 8pt ${FONT_FAMILY}; color: ${colors.textSecondary};`;
 
-export const STATEMENT_STYLES = `
+/** `period` goes into every page's footer unescaped, so it must not be user input. */
+export function createStatementStyles(period: string): string {
+  return `
 @page {
   size: A4;
   margin: 14mm 14mm 18mm;
-  @bottom-left { content: 'Nowtleft weekly statement'; ${PAGE_FOOTER} }
+  @bottom-left { content: 'Nowtleft statement, ${period}'; ${PAGE_FOOTER} }
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); ${PAGE_FOOTER} }
 }
 * { box-sizing: border-box; margin: 0; }
@@ -74,3 +76,4 @@ td.date { color: ${colors.textSecondary}; }
 .total > * { padding-top: 8pt; border-top: 1pt solid ${colors.text}; border-bottom: 0; }
 footer { margin-top: 14pt; font-size: 8.5pt; }
 `;
+}
