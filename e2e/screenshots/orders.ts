@@ -1,3 +1,4 @@
+import { markOrdersSeen } from '../support/alerts';
 import type { ApiClient, TestVendor } from '../support/api';
 import { createDish, createListing } from '../support/factories';
 import { expect, test } from '../support/fixtures';
@@ -71,19 +72,8 @@ async function arrangeOrders(vendor: TestVendor, platformApi: ApiClient) {
   await vendor.api.post(`/orders/${orders.cancelled.id}/cancel`, {
     reason: 'Customer asked',
   });
-  await markAllSeen(vendor);
+  await markOrdersSeen(vendor);
   return orders;
-}
-
-/** Keeps alert banners out of the pictures. */
-async function markAllSeen(vendor: TestVendor) {
-  const { items } = await vendor.api.get('/orders');
-  await vendor.api.post('/orders/seen', {
-    items: items.map(({ id, arrivedAt }: Record<string, string>) => ({
-      id,
-      arrivedAt,
-    })),
-  });
 }
 
 test('orders and the keypad', async ({
@@ -159,6 +149,7 @@ test('offline orders', async ({ phone, vendor, platformApi, capture }) => {
   });
   await phone.goOnline();
   await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+  await expect(page.getByText('Offline.')).toHaveCount(0);
   await capture('orders-refused');
 });
 
@@ -208,7 +199,7 @@ test('long names', async ({ phone, devApi, platformApi, capture }) => {
     vendor,
     await placeOrder(platformApi, listing, { quantity: 7 }),
   );
-  await markAllSeen(vendor);
+  await markOrdersSeen(vendor);
   const page = await phone.open(vendor);
   await expect(getOrderCard(page, order)).toBeVisible();
   await capture('orders-long-names');
@@ -240,4 +231,6 @@ test('no orders', async ({ phone, vendor, devApi, capture }) => {
   await phone.open(await devApi.createVendor({ payoutStatus: 'incomplete' }));
   await expect(page.getByText('Nearly there')).toBeVisible();
   await capture('orders-blocked');
+  await page.getByRole('button', { name: "See what's left to do" }).click();
+  await expect(page.getByText('One step to go')).toBeVisible();
 });
