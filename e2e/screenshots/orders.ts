@@ -139,9 +139,11 @@ test('offline orders', async ({ phone, vendor, platformApi, capture }) => {
   await capture('orders-offline');
 
   await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await capture('orders-sign-out-pending');
   await page.getByRole('button', { name: 'Stay signed in' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Orders' }).click();
 
   await vendor.api.post(`/orders/${orders.arrived.id}/cancel`, {

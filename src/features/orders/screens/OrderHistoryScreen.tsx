@@ -41,6 +41,7 @@ export function OrderHistoryScreen({
           orders.length === 0 ? (
             <EmptyState
               art="hourglass"
+              style={listContentStyle}
               title="No earlier orders"
               message="Finished orders move here at the end of each day."
               action={{
