@@ -1,3 +1,4 @@
+import { fetchMessageBodies, sendMessage } from './support/chat';
 import { createListing } from './support/factories';
 import { expect, test as base } from './support/fixtures';
 import {
@@ -53,13 +54,18 @@ test('offline actions survive a restart and arrive once, in order', async ({
   page,
   phone,
   vendor,
+  platformApi,
   order,
 }) => {
   await phone.goOffline();
   await markReady(page, order);
   await markCollected(page, order);
+  await openOrder(page, order);
+  await getButton(page, 'Chat').click();
+  await sendMessage(page, 'Enjoy!');
+  await sendMessage(page, 'Best eaten tonight');
   await phone.restart();
-  await expect(page.getByText('2 taps will send')).toBeVisible();
+  await expect(page.getByText('2 taps and 2 messages will send')).toBeVisible();
   await expect(getOrderCard(page, order)).toContainText('Waiting to send');
   await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
   const answeredActions: string[] = [];
@@ -75,6 +81,9 @@ test('offline actions survive a restart and arrive once, in order', async ({
   await expect(page.getByText('Offline.')).toBeHidden();
   await expect.poll(() => answeredActions).toEqual(['ready', 'collected']);
   expect(await fetchTimeline(vendor, order)).toEqual(COLLECTED_TIMELINE);
+  await expect
+    .poll(() => fetchMessageBodies(platformApi, order))
+    .toEqual(['Enjoy!', 'Best eaten tonight']);
   await expect(page.getByText('Waiting to send')).toBeHidden();
 });
 

@@ -33,7 +33,7 @@ test('a conversation', async ({
     order,
     'Hi, my bus is running late. Is ten to nine still OK?',
   );
-  await getButton(page, "No problem, we'll keep it for you").click();
+  await sendMessage(page, "No problem, we'll keep it for you.");
   await expect(page.getByText('Delivered')).toBeVisible();
   await platformApi.post(`/platform/orders/${order.id}/messages/read`, {
     readerRole: 'customer',
