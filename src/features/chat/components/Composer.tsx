@@ -78,7 +78,7 @@ export function Composer({ order }: ComposerProps) {
             value={draft}
             onChangeText={text => setDraft(order.id, text)}
             keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.brandBorder}
             style={[
