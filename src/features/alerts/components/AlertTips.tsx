@@ -49,7 +49,7 @@ export function AlertTips() {
       <ListRow
         icon={Volume2}
         title="Turn the volume up"
-        subtitle="Orders and arrivals chime every 30 seconds until someone taps."
+        subtitle="Orders and arrivals repeat every 30 seconds until someone taps."
       />
       {notifyUnseenByEmail && (
         <ListRow

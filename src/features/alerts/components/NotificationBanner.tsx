@@ -19,30 +19,32 @@ export function NotificationBanner({ style }: NotificationBannerProps) {
   const { status, requestPermission } = useNotificationPermission();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  if (status === 'denied') {
-    return (
-      <Banner
-        icon={BellOff}
-        title="Notifications are off."
-        message="You may miss orders and arrivals."
-        action={{ label: 'Settings', onPress: () => push.openSettings() }}
-        style={style}
-      />
-    );
+  function acceptNotifications(): void {
+    setIsSheetVisible(false);
+    requestPermission();
   }
-  if (status !== 'undetermined' || !canList) {
-    return null;
-  }
+
   return (
     <>
-      <Banner
-        tone="brand"
-        icon={Bell}
-        title="Never miss an order."
-        message="Get this phone ready for alerts."
-        action={{ label: 'Set up', onPress: () => setIsSheetVisible(true) }}
-        style={style}
-      />
+      {status === 'denied' && (
+        <Banner
+          icon={BellOff}
+          title="Notifications are off."
+          message="You may miss orders and arrivals."
+          action={{ label: 'Settings', onPress: () => push.openSettings() }}
+          style={style}
+        />
+      )}
+      {status === 'undetermined' && canList && (
+        <Banner
+          tone="brand"
+          icon={Bell}
+          title="Never miss an order."
+          message="Get this phone ready for alerts."
+          action={{ label: 'Set up', onPress: () => setIsSheetVisible(true) }}
+          style={style}
+        />
+      )}
       <Sheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -51,7 +53,7 @@ export function NotificationBanner({ style }: NotificationBannerProps) {
           <Button
             label="Turn on notifications"
             icon={Bell}
-            onPress={requestPermission}
+            onPress={acceptNotifications}
           />
         }
       >
