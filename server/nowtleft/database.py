@@ -108,7 +108,7 @@ def transaction() -> Iterator[None]:
     """Commit the session on exit, or roll it back on an exception. Also usable as a decorator."""
     after_commit: list[Callable[[], object]] = []
     after_rollback: list[Callable[[], object]] = []
-    db.session.info.update(after_commit=after_commit, after_rollback=after_rollback)
+    db.session.info.update(after_commit=after_commit, after_rollback=after_rollback, events=[])
     try:
         yield
         db.session.commit()

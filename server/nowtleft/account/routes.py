@@ -69,7 +69,7 @@ def get_deletion_check() -> DeletionCheck:
 @blueprint.delete("/me")
 @limit_attempts_per_ip
 @vendor_required
-@blueprint.arguments(ReauthenticationSchema)
+@blueprint.arguments(ReauthenticationSchema())
 @blueprint.response(204)
 def delete_me(body: dict[str, Any]) -> None:
     """Delete the account

@@ -22,6 +22,12 @@ class ResponseSchema(RequestSchema):
         super().on_bind_field(field_name, field)
         field.required = True
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """Read a plain attribute directly. The general lookup dominates the time of a dump."""
+        if "." in attr or isinstance(obj, dict):
+            return super().get_attribute(obj, attr, default)
+        return getattr(obj, attr, default)
+
 
 class ErrorSchema(ResponseSchema):
     code = fields.String()

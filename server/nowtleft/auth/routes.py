@@ -21,7 +21,7 @@ blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 
 @blueprint.post("/code")
 @limit_attempts_per_ip
-@blueprint.arguments(CodeRequestSchema)
+@blueprint.arguments(CodeRequestSchema())
 @blueprint.response(202)
 @transaction()
 def send_code(body: dict[str, Any]) -> None:
@@ -31,7 +31,7 @@ def send_code(body: dict[str, Any]) -> None:
 
 @blueprint.post("/signup")
 @limit_attempts_per_ip
-@blueprint.arguments(SignupRequestSchema)
+@blueprint.arguments(SignupRequestSchema())
 @blueprint.response(201, AuthenticationSchema)
 def sign_up(body: dict[str, Any]) -> Authentication:
     """Create an account
@@ -43,7 +43,7 @@ def sign_up(body: dict[str, Any]) -> Authentication:
 
 @blueprint.post("/login")
 @limit_attempts_per_ip
-@blueprint.arguments(LoginRequestSchema)
+@blueprint.arguments(LoginRequestSchema())
 @blueprint.response(200, AuthenticationSchema)
 def log_in(body: dict[str, Any]) -> Authentication:
     """Sign in with a password or a code
@@ -59,7 +59,7 @@ def log_in(body: dict[str, Any]) -> Authentication:
 @blueprint.post("/password")
 @limit_attempts_per_ip
 @blueprint.doc(security=[{}, {"vendorToken": []}])
-@blueprint.arguments(PasswordRequestSchema)
+@blueprint.arguments(PasswordRequestSchema())
 @blueprint.response(200, AuthenticationSchema)
 def set_password(body: dict[str, Any]) -> Authentication:
     """Set the password and sign out every other phone

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import any_, delete, func, literal, select
+from sqlalchemy import any_, bindparam, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm.exc import StaleDataError
 
@@ -18,6 +18,7 @@ from nowtleft.vendors.models import Vendor
 TOKEN_LIFETIME = timedelta(days=30)
 
 IS_UNEXPIRED = AuthSession.expires_at > func.now()
+SELECT_ACTIVE_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"), IS_UNEXPIRED)
 
 
 @dataclass(frozen=True)
@@ -58,7 +59,7 @@ def revoke_sessions(vendor: Vendor, kept_session: AuthSession | None = None) -> 
 
 
 def find_active_session(session_id: UUID) -> AuthSession | None:
-    return db.session.scalar(select(AuthSession).where(AuthSession.id == session_id, IS_UNEXPIRED))
+    return db.session.scalar(SELECT_ACTIVE_SESSION, {"id": session_id})
 
 
 def filter_active_session_ids(session_ids: set[UUID]) -> set[UUID]:

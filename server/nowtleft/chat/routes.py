@@ -31,7 +31,7 @@ blueprint = Blueprint("chat", __name__)
 
 @blueprint.get("/orders/<uuid:order_id>/messages")
 @vendor_required
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, ChatMessagePageSchema)
 def list_vendor_messages(query: dict[str, Any], order_id: UUID) -> Page[ChatMessage]:
     """List the latest messages in thread order. nextCursor gives earlier ones"""
@@ -40,7 +40,7 @@ def list_vendor_messages(query: dict[str, Any], order_id: UUID) -> Page[ChatMess
 
 @blueprint.post("/orders/<uuid:order_id>/messages")
 @vendor_required
-@blueprint.arguments(MessageRequestSchema)
+@blueprint.arguments(MessageRequestSchema())
 @blueprint.response(201, ChatMessageSchema)
 @transaction()
 def send_vendor_message(body: dict[str, Any], order_id: UUID) -> ChatMessage:
@@ -50,7 +50,7 @@ def send_vendor_message(body: dict[str, Any], order_id: UUID) -> ChatMessage:
 
 @blueprint.post("/orders/<uuid:order_id>/messages/read")
 @vendor_required
-@blueprint.arguments(ReadRequestSchema, required=False)
+@blueprint.arguments(ReadRequestSchema(), required=False)
 @blueprint.response(204)
 @transaction()
 def mark_read_by_vendor(body: dict[str, Any], order_id: UUID) -> None:
@@ -61,7 +61,7 @@ def mark_read_by_vendor(body: dict[str, Any], order_id: UUID) -> None:
 
 @blueprint.get("/platform/orders/<uuid:order_id>/messages")
 @platform_key_required(Scope.CUSTOMER, Scope.RIDER)
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, ChatMessagePageSchema)
 def list_platform_messages(query: dict[str, Any], order_id: UUID) -> Page[ChatMessage]:
     """List the latest messages in thread order. nextCursor gives earlier ones"""
@@ -70,7 +70,7 @@ def list_platform_messages(query: dict[str, Any], order_id: UUID) -> Page[ChatMe
 
 @blueprint.post("/platform/orders/<uuid:order_id>/messages")
 @platform_key_required(Scope.CUSTOMER, Scope.RIDER)
-@blueprint.arguments(PlatformMessageRequestSchema)
+@blueprint.arguments(PlatformMessageRequestSchema())
 @blueprint.response(201, ChatMessageSchema)
 @transaction()
 def send_platform_message(body: dict[str, Any], order_id: UUID) -> ChatMessage:
@@ -81,7 +81,7 @@ def send_platform_message(body: dict[str, Any], order_id: UUID) -> ChatMessage:
 
 @blueprint.post("/platform/orders/<uuid:order_id>/messages/read")
 @platform_key_required(Scope.CUSTOMER, Scope.RIDER)
-@blueprint.arguments(PlatformReadRequestSchema)
+@blueprint.arguments(PlatformReadRequestSchema())
 @blueprint.response(204)
 @transaction()
 def mark_read_by_platform(body: dict[str, Any], order_id: UUID) -> None:

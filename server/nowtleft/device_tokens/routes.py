@@ -20,7 +20,7 @@ class DeviceTokenRequestSchema(RequestSchema):
 
 @blueprint.put("/device-tokens")
 @vendor_required
-@blueprint.arguments(DeviceTokenRequestSchema)
+@blueprint.arguments(DeviceTokenRequestSchema())
 @blueprint.response(204)
 @transaction()
 def register_device_token(body: dict[str, Any]) -> None:

@@ -25,7 +25,7 @@ blueprint = Blueprint("dishes", __name__, url_prefix="/dishes")
 
 @blueprint.get("")
 @vendor_required
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, DishPageSchema)
 def list_dishes(query: dict[str, Any]) -> Page[Dish]:
     """List the menu, most-listed dish first"""
@@ -34,8 +34,8 @@ def list_dishes(query: dict[str, Any]) -> Page[Dish]:
 
 @blueprint.post("")
 @vendor_required
-@blueprint.arguments(DishRequestSchema)
-@blueprint.arguments(IdempotencyHeaderSchema, location="headers")
+@blueprint.arguments(DishRequestSchema())
+@blueprint.arguments(IdempotencyHeaderSchema(), location="headers")
 @blueprint.response(201, DishSchema)
 @transaction()
 def create_dish(body: dict[str, Any], headers: dict[str, Any]) -> Dish:
@@ -68,7 +68,7 @@ def update_dish(body: dict[str, Any], dish_id: UUID) -> Dish:
 @blueprint.put("/<uuid:dish_id>/photo")
 @vendor_required
 @accept_photos(1)
-@blueprint.arguments(DishPhotoRequestSchema, location="files")
+@blueprint.arguments(DishPhotoRequestSchema(), location="files")
 @blueprint.response(200, DishSchema)
 @transaction()
 def set_dish_photo(files: dict[str, Any], dish_id: UUID) -> Dish:

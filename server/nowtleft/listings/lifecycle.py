@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy.orm import aliased, joinedload
 
 from nowtleft.database import db
 from nowtleft.errors import NotFoundError
@@ -18,6 +19,13 @@ SELECT_FOR_UPDATE = (
     .execution_options(populate_existing=True)
 )
 SELECT_FOR_UPDATE_BY_ID = SELECT_FOR_UPDATE.where(Listing.id == bindparam("listing_id"))
+
+UNLOCKED_LISTING = aliased(Listing)
+SELECT_FOR_UPDATE_WITH_VENDOR = (
+    SELECT_FOR_UPDATE_BY_ID.options(joinedload(Listing.vendor, innerjoin=True))
+    .join(UNLOCKED_LISTING, UNLOCKED_LISTING.id == Listing.id)
+    .add_columns(UNLOCKED_LISTING.version.label("version_before_lock"))
+)
 
 listing_schema = ListingSchema()
 
@@ -34,6 +42,21 @@ def lock_listing(listing_id: UUID, vendor_id: UUID | None = None) -> Listing:
     if listing is None or vendor_id not in (None, listing.vendor_id):
         raise NotFoundError("listing")
     refresh_stale_dish(listing)
+    return listing
+
+
+def lock_listing_with_vendor(listing_id: UUID) -> Listing:
+    """Like lock_listing, and it saves the query for listing.vendor unless it had to wait.
+
+    A change to a vendor versions its listings, so an unchanged version proves the vendor current.
+    """
+    row = db.session.execute(SELECT_FOR_UPDATE_WITH_VENDOR, {"listing_id": listing_id}).first()
+    if row is None:
+        raise NotFoundError("listing")
+    listing: Listing = row.Listing
+    if listing.version > row.version_before_lock:
+        refresh_stale_dish(listing)
+        db.session.expire(listing.vendor)
     return listing
 
 

@@ -23,7 +23,7 @@ blueprint = Blueprint("listings", __name__)
 
 @blueprint.get("/listings")
 @vendor_required
-@blueprint.arguments(ListingQuerySchema, location="query")
+@blueprint.arguments(ListingQuerySchema(), location="query")
 @blueprint.response(200, ListingPageSchema)
 def list_day_listings(query: dict[str, Any]) -> Page[Listing]:
     """List one day's listings, latest window first"""
@@ -32,7 +32,7 @@ def list_day_listings(query: dict[str, Any]) -> Page[Listing]:
 
 @blueprint.get("/listings/past")
 @vendor_required
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, ListingPageSchema)
 def list_past_listings(query: dict[str, Any]) -> Page[Listing]:
     """List the listings from before today, latest window first"""
@@ -41,8 +41,8 @@ def list_past_listings(query: dict[str, Any]) -> Page[Listing]:
 
 @blueprint.post("/listings")
 @vendor_required
-@blueprint.arguments(ListingRequestSchema)
-@blueprint.arguments(IdempotencyHeaderSchema, location="headers")
+@blueprint.arguments(ListingRequestSchema())
+@blueprint.arguments(IdempotencyHeaderSchema(), location="headers")
 @blueprint.response(201, ListingSchema)
 @transaction()
 def post_listing(body: dict[str, Any], headers: dict[str, Any]) -> Listing:
@@ -54,8 +54,8 @@ def post_listing(body: dict[str, Any], headers: dict[str, Any]) -> Listing:
 
 @blueprint.post("/listings/batch")
 @vendor_required
-@blueprint.arguments(ListingBatchRequestSchema)
-@blueprint.arguments(IdempotencyHeaderSchema, location="headers")
+@blueprint.arguments(ListingBatchRequestSchema())
+@blueprint.arguments(IdempotencyHeaderSchema(), location="headers")
 @blueprint.response(201, ListingPageSchema)
 @transaction()
 def post_batch(body: dict[str, Any], headers: dict[str, Any]) -> Page[Listing]:
@@ -74,8 +74,8 @@ def get_listing(listing_id: UUID) -> Listing:
 
 @blueprint.patch("/listings/<uuid:listing_id>")
 @vendor_required
-@blueprint.arguments(ListingUpdateRequestSchema)
-@blueprint.arguments(IdempotencyHeaderSchema, location="headers")
+@blueprint.arguments(ListingUpdateRequestSchema())
+@blueprint.arguments(IdempotencyHeaderSchema(), location="headers")
 @blueprint.response(200, ListingSchema)
 @transaction()
 def update_listing(body: dict[str, Any], headers: dict[str, Any], listing_id: UUID) -> Listing:

@@ -25,7 +25,7 @@ def get_live_mode() -> dict[str, LiveSessionState | None]:
 
 @blueprint.post("")
 @vendor_required
-@blueprint.arguments(FeaturedListingsRequestSchema)
+@blueprint.arguments(FeaturedListingsRequestSchema())
 @blueprint.response(201, LiveSessionSchema)
 @transaction()
 def open_session(body: dict[str, Any]) -> LiveSessionState:
@@ -35,7 +35,7 @@ def open_session(body: dict[str, Any]) -> LiveSessionState:
 
 @blueprint.patch("/<token>")
 @vendor_required
-@blueprint.arguments(FeaturedListingsRequestSchema)
+@blueprint.arguments(FeaturedListingsRequestSchema())
 @blueprint.response(200, LiveSessionSchema)
 @transaction()
 def change_featured_listings(body: dict[str, Any], token: str) -> LiveSessionState:

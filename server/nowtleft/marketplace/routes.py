@@ -19,7 +19,7 @@ blueprint = Blueprint("marketplace", __name__, url_prefix="/marketplace")
 
 @blueprint.get("/listings")
 # Unknown parameters are refused, so that a misspelt allergen filter cannot pass unnoticed.
-@blueprint.arguments(NearbyQuerySchema, location="query", unknown=RAISE)
+@blueprint.arguments(NearbyQuerySchema(), location="query", unknown=RAISE)
 @blueprint.response(200, NearbyListingPageSchema)
 def list_nearby_listings(query: dict[str, Any]) -> Page[NearbyListing]:
     """List orderable listings, nearest first"""

@@ -14,7 +14,7 @@ from nowtleft.clock import get_now
 from nowtleft.config import get_config
 from nowtleft.database import db
 from nowtleft.errors import ApiError, ConflictError, FieldError
-from nowtleft.listings.lifecycle import lock_listing
+from nowtleft.listings.lifecycle import lock_listing_with_vendor
 from nowtleft.listings.models import Listing, ListingFulfilment
 from nowtleft.listings.stock import require_stock, reserve_stock
 from nowtleft.live_sessions.service import count_live_order
@@ -25,7 +25,10 @@ from nowtleft.orders.queries import SELECT_ORDERS
 
 PICKUP_CODES = [f"{number:04}" for number in range(10_000)]
 
-INSERT_UNLESS_CONFLICTING = insert(Order).on_conflict_do_nothing().returning(Order)
+INSERT_UNLESS_CONFLICTING = (
+    insert(Order).on_conflict_do_nothing().returning(Order).execution_options(dml_strategy="orm")
+)
+"""The default strategy is for bulk inserts, and rebuilds the statement on every call."""
 
 
 @dataclass(frozen=True)
@@ -45,7 +48,7 @@ def place_order(request: OrderRequest) -> Order:
 
     A repeat waits for the listing's lock, so it always sees the first request's outcome.
     """
-    listing = lock_listing(request.listing_id)
+    listing = lock_listing_with_vendor(request.listing_id)
     now = get_now()
     try:
         validate_request(request, listing, now)

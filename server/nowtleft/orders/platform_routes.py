@@ -24,8 +24,8 @@ blueprint = Blueprint("platform_orders", __name__, url_prefix="/platform/orders"
 
 @blueprint.post("")
 @platform_key_required(Scope.CUSTOMER)
-@blueprint.arguments(PlaceOrderRequestSchema)
-@blueprint.arguments(IdempotencyHeaderSchema, location="headers")
+@blueprint.arguments(PlaceOrderRequestSchema())
+@blueprint.arguments(IdempotencyHeaderSchema(), location="headers")
 @blueprint.response(201, PlatformOrderSchema)
 @transaction()
 def place_order(body: dict[str, Any], headers: dict[str, Any]) -> Order:
@@ -36,7 +36,7 @@ def place_order(body: dict[str, Any], headers: dict[str, Any]) -> Order:
 
 @blueprint.get("")
 @platform_key_required(Scope.CUSTOMER, Scope.RIDER)
-@blueprint.arguments(PlatformOrdersQuerySchema, location="query")
+@blueprint.arguments(PlatformOrdersQuerySchema(), location="query")
 @blueprint.response(200, PlatformOrderPageSchema)
 def list_updated_orders(query: dict[str, Any]) -> Page[Order]:
     """List orders by updatedAt, oldest first, to catch up on missed events"""
@@ -62,7 +62,7 @@ def record_customer_arrival(order_id: UUID) -> Order:
 
 @blueprint.post("/<uuid:order_id>/rider")
 @platform_key_required(Scope.RIDER)
-@blueprint.arguments(RiderRequestSchema)
+@blueprint.arguments(RiderRequestSchema())
 @blueprint.response(200, PlatformOrderSchema)
 @transaction()
 def update_rider(body: dict[str, Any], order_id: UUID) -> Order:

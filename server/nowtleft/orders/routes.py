@@ -24,7 +24,7 @@ blueprint = Blueprint("orders", __name__, url_prefix="/orders")
 
 @blueprint.get("")
 @vendor_required
-@blueprint.arguments(CurrentOrdersQuerySchema, location="query")
+@blueprint.arguments(CurrentOrdersQuerySchema(), location="query")
 @blueprint.response(200, OrderPageSchema)
 def list_current_orders(query: dict[str, Any]) -> Page[Order]:
     """List the orders that are open, ended today or have an unread open chat, newest first"""
@@ -33,7 +33,7 @@ def list_current_orders(query: dict[str, Any]) -> Page[Order]:
 
 @blueprint.get("/history")
 @vendor_required
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, OrderPageSchema)
 def list_past_orders(query: dict[str, Any]) -> Page[Order]:
     """List the orders that ended before today, latest first"""
@@ -42,7 +42,7 @@ def list_past_orders(query: dict[str, Any]) -> Page[Order]:
 
 @blueprint.post("/seen")
 @vendor_required
-@blueprint.arguments(SeenRequestSchema)
+@blueprint.arguments(SeenRequestSchema())
 @blueprint.response(204)
 @transaction()
 def mark_orders_seen(body: dict[str, Any]) -> None:
@@ -61,7 +61,7 @@ def get_order(order_id: UUID) -> Order:
 
 @blueprint.post("/<uuid:order_id>/ready")
 @vendor_required
-@blueprint.arguments(ReadyRequestSchema, required=False)
+@blueprint.arguments(ReadyRequestSchema(), required=False)
 @blueprint.response(200, OrderSchema)
 @transaction()
 def mark_ready(body: dict[str, Any], order_id: UUID) -> Order:
@@ -72,7 +72,7 @@ def mark_ready(body: dict[str, Any], order_id: UUID) -> Order:
 
 @blueprint.post("/<uuid:order_id>/collected")
 @vendor_required
-@blueprint.arguments(CollectedRequestSchema, required=False)
+@blueprint.arguments(CollectedRequestSchema(), required=False)
 @blueprint.response(200, OrderSchema)
 @transaction()
 def mark_collected(body: dict[str, Any], order_id: UUID) -> Order:
@@ -83,7 +83,7 @@ def mark_collected(body: dict[str, Any], order_id: UUID) -> Order:
 
 @blueprint.post("/<uuid:order_id>/cancel")
 @vendor_required
-@blueprint.arguments(CancelRequestSchema)
+@blueprint.arguments(CancelRequestSchema())
 @blueprint.response(200, OrderSchema)
 @transaction()
 def cancel_order(body: dict[str, Any], order_id: UUID) -> Order:

@@ -28,7 +28,7 @@ class OnboardingLinkSchema(ResponseSchema):
 @blueprint.post("/payouts/onboarding-link")
 @limit_attempts_per_ip
 @vendor_required
-@blueprint.arguments(ReauthenticationSchema, required=False)
+@blueprint.arguments(ReauthenticationSchema(), required=False)
 @blueprint.response(200, OnboardingLinkSchema)
 def create_onboarding_link(body: dict[str, Any]) -> accounts.OnboardingLink:
     """Get a link to the provider's page for bank details

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from nowtleft.clock import get_now
 from nowtleft.database import db
@@ -11,6 +11,9 @@ from nowtleft.platform_keys.models import PlatformKey, Scope
 from nowtleft.realtime.events import PLATFORM_NAMESPACE, disconnect_credential
 
 IS_ACTIVE = PlatformKey.revoked_at.is_(None)
+SELECT_ACTIVE_KEY = select(PlatformKey).where(
+    PlatformKey.secret_hash == bindparam("secret_hash"), IS_ACTIVE
+)
 
 
 def hash_secret(secret: str) -> str:
@@ -41,8 +44,7 @@ def revoke_platform_key(key_id: UUID) -> PlatformKey:
 
 
 def find_active_key(secret: str) -> PlatformKey | None:
-    statement = select(PlatformKey).where(PlatformKey.secret_hash == hash_secret(secret), IS_ACTIVE)
-    return db.session.scalar(statement)
+    return db.session.scalar(SELECT_ACTIVE_KEY, {"secret_hash": hash_secret(secret)})
 
 
 def filter_active_key_ids(key_ids: set[UUID]) -> set[UUID]:

@@ -1,10 +1,11 @@
 """Namespaces, rooms, and publishing an event once its transaction has committed."""
 
+import json
 from typing import Any
 from uuid import UUID
 
-from nowtleft.database import call_after_commit
-from nowtleft.realtime.managers import CREDENTIAL_REVOKED_EVENT
+from nowtleft.database import call_after_commit, db
+from nowtleft.realtime.managers import BATCH_EVENT, CREDENTIAL_REVOKED_EVENT
 from nowtleft.services import get_services
 
 VENDOR_NAMESPACE = "/"
@@ -23,9 +24,17 @@ def get_credential_room(credential_id: UUID) -> str:
     return f"{CREDENTIAL_ROOM_PREFIX}{credential_id}"
 
 
+def emit_batch(events: list[Any]) -> None:
+    # Socket.IO would search every value of a list for bytes, which takes longer than encoding it.
+    get_services().event_publisher.emit(BATCH_EVENT, json.dumps(events), VENDOR_NAMESPACE)
+
+
 def publish_event(event: str, payload: Any, namespace: str, room: str | list[str]) -> None:
-    publisher = get_services().event_publisher
-    call_after_commit(lambda: publisher.emit(event, payload, namespace=namespace, room=room))
+    """Add an event to the one Redis message that the current transaction sends on commit."""
+    events = db.session.info["events"]
+    if not events:
+        call_after_commit(lambda: emit_batch(events))
+    events.append([event, payload, namespace, room])
 
 
 def publish_to_vendor(vendor_id: UUID, event: str, payload: Any) -> None:

@@ -12,6 +12,9 @@ from redis import Redis, RedisError
 from nowtleft.circuit_breaker import CircuitBreaker
 from nowtleft.config import Config
 
+BATCH_EVENT = "batch"
+"""Its data is a JSON array of [event, data, namespace, room], which are delivered in order."""
+
 CREDENTIAL_REVOKED_EVENT = "credential:revoked"
 PUBLISH_TIMEOUT_SECONDS = 0.5
 RECONNECT_DELAY_SECONDS = 1
@@ -28,7 +31,11 @@ class RevokingManager(socketio.Manager):
     def emit(
         self, event: str, data: Any, namespace: str, room: Any = None, *args: Any, **kwargs: Any
     ) -> None:
-        if event == CREDENTIAL_REVOKED_EVENT:
+        if event == BATCH_EVENT:
+            for batched_event in json.loads(data):
+                # A subclass's emit would publish the event to Redis again.
+                RevokingManager.emit(self, *batched_event)
+        elif event == CREDENTIAL_REVOKED_EVENT:
             self.disconnect_room(namespace, room)
         else:
             super().emit(event, data, namespace, room, *args, **kwargs)

@@ -20,7 +20,7 @@ blueprint = Blueprint("sales", __name__, url_prefix="/sales")
 
 @blueprint.get("")
 @vendor_required
-@blueprint.arguments(SalesQuerySchema, location="query")
+@blueprint.arguments(SalesQuerySchema(), location="query")
 @blueprint.response(200, SalesSchema)
 def get_sales(query: dict[str, Any]) -> totals.SalesSummary:
     """Get the totals of today, this week and each of the last 7 days"""
@@ -29,7 +29,7 @@ def get_sales(query: dict[str, Any]) -> totals.SalesSummary:
 
 @blueprint.get("/weeks")
 @vendor_required
-@blueprint.arguments(WeeksQuerySchema, location="query")
+@blueprint.arguments(WeeksQuerySchema(), location="query")
 @blueprint.response(200, WeekPageSchema)
 def list_past_weeks(query: dict[str, Any]) -> Page[totals.Totals]:
     """List the totals of each finished week since the first sale, latest first"""
@@ -38,7 +38,7 @@ def list_past_weeks(query: dict[str, Any]) -> Page[totals.Totals]:
 
 @blueprint.get("/dishes")
 @vendor_required
-@blueprint.arguments(DishSalesQuerySchema, location="query")
+@blueprint.arguments(DishSalesQuerySchema(), location="query")
 @blueprint.response(200, DishSalesPageSchema)
 def list_dish_sales(query: dict[str, Any]) -> Page[dishes.DishSales]:
     """List the portions sold and unsold of each dish in a range of dates, as one page"""

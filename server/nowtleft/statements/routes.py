@@ -23,7 +23,7 @@ def get_balance() -> queries.Balance:
 
 @blueprint.get("/statements")
 @vendor_required
-@blueprint.arguments(WeeksQuerySchema, location="query")
+@blueprint.arguments(WeeksQuerySchema(), location="query")
 @blueprint.response(200, StatementPageSchema)
 def list_statements(query: dict[str, Any]) -> Page[Statement]:
     """List the weekly statements, latest first"""

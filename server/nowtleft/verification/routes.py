@@ -30,7 +30,7 @@ blueprint = Blueprint("verification", __name__)
 @vendor_required
 @accept_photos(submission.MAXIMUM_PHOTO_COUNT)
 @blueprint.doc(requestBody=SUBMISSION_BODY)
-@blueprint.arguments(IdempotencyHeaderSchema, location="headers")
+@blueprint.arguments(IdempotencyHeaderSchema(), location="headers")
 @blueprint.response(200, VendorSchema)
 def submit_verification(headers: dict[str, Any]) -> Vendor:
     """Submit or resubmit the business for review, with 3 to 10 photos in all"""
@@ -43,7 +43,7 @@ def submit_verification(headers: dict[str, Any]) -> Vendor:
 
 @blueprint.post("/verification/check")
 @vendor_required
-@blueprint.arguments(schemas.BusinessDetailsRequestSchema)
+@blueprint.arguments(schemas.BusinessDetailsRequestSchema())
 @blueprint.response(200, schemas.BusinessDetailsRequestSchema)
 def check_business_details(body: dict[str, Any]) -> dict[str, Any]:
     """Validate business details and get their canonical form, without saving them"""
@@ -59,7 +59,7 @@ def list_verification_photos() -> Page[VerificationPhoto]:
 
 
 @blueprint.get("/photos/verification/<uuid:photo_id>.jpg")
-@blueprint.arguments(schemas.PhotoLinkQuerySchema, location="query")
+@blueprint.arguments(schemas.PhotoLinkQuerySchema(), location="query")
 @blueprint.response(200, JPEG_SCHEMA, content_type="image/jpeg")
 def get_verification_photo(query: dict[str, Any], photo_id: UUID) -> Response:
     """Get a kitchen photo by its signed link"""
@@ -69,7 +69,7 @@ def get_verification_photo(query: dict[str, Any], photo_id: UUID) -> Response:
 
 @blueprint.get("/platform/verifications")
 @platform_key_required(Scope.REVIEWER)
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, schemas.PendingReviewPageSchema)
 def list_pending_reviews(query: dict[str, Any]) -> Page[review.PendingReview]:
     """List the applications and changes that await review, oldest first"""
@@ -78,7 +78,7 @@ def list_pending_reviews(query: dict[str, Any]) -> Page[review.PendingReview]:
 
 @blueprint.post("/platform/verifications/<uuid:vendor_id>/approve")
 @platform_key_required(Scope.REVIEWER)
-@blueprint.arguments(schemas.ApprovalRequestSchema)
+@blueprint.arguments(schemas.ApprovalRequestSchema())
 @blueprint.response(200, VendorSchema)
 @transaction()
 def approve_vendor(body: dict[str, Any], vendor_id: UUID) -> Vendor:
@@ -88,7 +88,7 @@ def approve_vendor(body: dict[str, Any], vendor_id: UUID) -> Vendor:
 
 @blueprint.post("/platform/verifications/<uuid:vendor_id>/reject")
 @platform_key_required(Scope.REVIEWER)
-@blueprint.arguments(schemas.RejectionRequestSchema)
+@blueprint.arguments(schemas.RejectionRequestSchema())
 @blueprint.response(200, VendorSchema)
 @transaction()
 def reject_vendor(body: dict[str, Any], vendor_id: UUID) -> Vendor:

@@ -1,30 +1,19 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import text
 
-from nowtleft.database import db, transaction
+from nowtleft.database import transaction
 from nowtleft.dishes.models import Allergen
 from nowtleft.dishes.service import lock_dish, update_dish
-from nowtleft.listings.lifecycle import lock_listing
+from nowtleft.listings.lifecycle import lock_listing, lock_listing_with_vendor
 from nowtleft.listings.models import ListingStatus
 from tests.factories import create_dish, create_listing
+from tests.locks import wait_until_blocking_another_transaction
 
 
 @pytest.fixture
 def listing(vendor):
     return create_listing(vendor)
-
-
-def wait_until_blocking_another_transaction():
-    statement = text(
-        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    for _ in range(1000):
-        if db.session.scalar(statement):
-            return
-        db.session.execute(text("SELECT pg_sleep(0.01)"))
-    raise TimeoutError("no transaction waited for this one's lock")
 
 
 def test_allergen_edit_reaches_only_unended_listings(vendor, vendor_client, vendor_socket, listing):
@@ -36,10 +25,11 @@ def test_allergen_edit_reaches_only_unended_listings(vendor, vendor_client, vend
     assert (event["id"], event["dish"]["allergens"]) == (str(listing.id), ["soya"])
 
 
-def test_lock_that_waited_for_a_dish_edit_reads_the_new_allergens(app, vendor, listing):
+@pytest.mark.parametrize("lock", [lock_listing, lock_listing_with_vendor])
+def test_lock_that_waited_for_a_dish_edit_reads_the_new_allergens(app, vendor, listing, lock):
     def read_allergens():
         with app.app_context(), transaction():
-            return lock_listing(listing.id).dish.allergens
+            return lock(listing.id).dish.allergens
 
     with ThreadPoolExecutor() as executor, transaction():
         update_dish(lock_dish(vendor.id, listing.dish_id), {"allergens": [Allergen.SOYA]})

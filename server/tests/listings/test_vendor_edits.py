@@ -1,0 +1,22 @@
+from concurrent.futures import ThreadPoolExecutor
+
+from nowtleft.database import transaction
+from nowtleft.listings.lifecycle import lock_listing_with_vendor
+from nowtleft.vendors.service import lock_vendor, update_vendor
+from tests.factories import create_listing
+from tests.locks import wait_until_blocking_another_transaction
+
+
+def test_lock_that_waited_for_a_vendor_edit_reads_the_new_name(app, vendor):
+    listing = create_listing(vendor)
+
+    def read_business_name():
+        with app.app_context(), transaction():
+            return lock_listing_with_vendor(listing.id).vendor.business_name
+
+    with ThreadPoolExecutor() as executor, transaction():
+        update_vendor(lock_vendor(vendor.id), business_name="Dill & Bay")
+        future = executor.submit(read_business_name)
+        wait_until_blocking_another_transaction()
+
+    assert future.result() == "Dill & Bay"
