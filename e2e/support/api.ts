@@ -47,7 +47,7 @@ export class ApiClient {
     });
   }
 
-  private async requestJson(method: string, path: string, body?: object) {
+  protected async requestJson(method: string, path: string, body?: object) {
     const response = await this.request(method, path, body);
     const text = await response.text();
     if (!response.ok) {

@@ -11,7 +11,7 @@ import type { StandInRecords, StandInSettings } from '../../dev/standIns/types';
 import type { TestVendor } from './api';
 
 // Served by request interception, so the app also starts offline, as on a phone.
-const PREVIEW_URL = 'http://preview.localhost';
+export const PREVIEW_URL = 'http://preview.localhost';
 // Gives access to the app's localStorage before the app starts.
 const BLANK_PAGE_PATH = '/blank';
 // The query cache is written to storage at most once a second.
