@@ -26,6 +26,18 @@ test('acceptance check 2: incomplete payout setup blocks New listing', async ({
   await expect(getButton(page, 'Finish payout setup')).toBeVisible();
 });
 
+test('the blocking card opens payout setup', async ({ devApi, phone }) => {
+  const vendor = await devApi.createVendor({ payoutStatus: 'incomplete' });
+  const page = await phone.open(vendor);
+  await getButton(page, 'New listing').click();
+
+  await getButton(page, 'Finish payout setup').last().click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Payout setup' }),
+  ).toBeVisible();
+});
+
 test('acceptance check 3: a £9.00 dish starts at £4.50 and earns £4.05', async ({
   vendor,
   phone,

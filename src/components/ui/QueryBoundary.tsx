@@ -12,6 +12,7 @@ interface QueryBoundaryProps<Data> {
   query: {
     data: Data | undefined;
     isError: boolean;
+    errorUpdateCount?: number;
     fetchStatus: FetchStatus;
     refetch: () => unknown;
   };
@@ -32,7 +33,9 @@ export function QueryBoundary<Data>({
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.isError && !isNetworkOnline) {
+  // A refetch clears `isError`, which would show the skeleton on each automatic retry.
+  const hasFailed = query.isError || Boolean(query.errorUpdateCount);
+  if (hasFailed && !isNetworkOnline) {
     return (
       <EmptyState
         icon={WifiOff}
@@ -42,7 +45,7 @@ export function QueryBoundary<Data>({
       />
     );
   }
-  if (query.isError) {
+  if (hasFailed) {
     return (
       <ErrorState
         title={errorTitle}

@@ -39,5 +39,10 @@ export function QuantitySheet({
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, minWidth: '17%', minHeight: 56 },
+  option: {
+    flexGrow: 1,
+    flexBasis: '16%',
+    minHeight: 56,
+    paddingHorizontal: 0,
+  },
 });
