@@ -27,7 +27,9 @@ test('acceptance check 1: a new vendor is pending and cannot list', async ({
   await expect(page.getByText('usually takes one working day')).toBeVisible();
   await getButton(page, 'Close').click();
   await getButton(page, 'New listing').click();
-  await expect(page.getByText("We're checking your kitchen")).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: "We're checking your kitchen" }),
+  ).toBeVisible();
   await expect(getButton(page, /^Post/)).toBeHidden();
 });
 

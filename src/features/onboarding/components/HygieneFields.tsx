@@ -4,10 +4,20 @@ import type { ProfileFieldsProps } from '../profileForm';
 import { FieldGroup } from './FieldGroup';
 import { RatingPicker } from './RatingPicker';
 
-export function HygieneFields({ form, trackFields }: ProfileFieldsProps) {
+interface HygieneFieldsProps extends ProfileFieldsProps {
+  /** For a screen whose heading already names the rating. */
+  isRatingLabelHidden?: boolean;
+}
+
+export function HygieneFields({
+  form,
+  trackFields,
+  isRatingLabelHidden,
+}: HygieneFieldsProps) {
   return (
     <FieldGroup onLayout={trackFields('hygieneRating', 'hygieneRegisterId')}>
       <RatingPicker
+        isLabelHidden={isRatingLabelHidden}
         value={form.values.hygieneRating}
         error={form.getError('hygieneRating')}
         onChange={rating => form.setFieldValue('hygieneRating', rating)}

@@ -29,12 +29,13 @@ export function PhotoGrid({ photos, disabled, onAdd }: PhotoGridProps) {
     <View style={styles.grid}>
       {photos.map(({ uri, isInvalid, onRemove }, index) => (
         <View key={index} style={styles.cell}>
-          <View style={styles.tile}>
-            <Image
-              aria-label={`Photo ${index + 1}`}
-              source={{ uri }}
-              style={StyleSheet.absoluteFill}
-            />
+          <View
+            accessible
+            role="img"
+            aria-label={`Photo ${index + 1}${isInvalid ? ", can't use" : ''}`}
+            style={styles.tile}
+          >
+            <Image source={{ uri }} style={StyleSheet.absoluteFill} />
             {isInvalid && (
               <View
                 style={[StyleSheet.absoluteFill, styles.tile, styles.invalid]}

@@ -10,14 +10,20 @@ const FIELD_LABEL = 'Food hygiene rating';
 interface RatingPickerProps {
   value: number | null;
   error?: string;
+  isLabelHidden?: boolean;
   onChange(rating: number): void;
 }
 
-export function RatingPicker({ value, error, onChange }: RatingPickerProps) {
+export function RatingPicker({
+  value,
+  error,
+  isLabelHidden,
+  onChange,
+}: RatingPickerProps) {
   const styles = useStyles();
 
   return (
-    <Field label={FIELD_LABEL} isLabelHidden error={error}>
+    <Field label={FIELD_LABEL} isLabelHidden={isLabelHidden} error={error}>
       <Card style={styles.card}>
         <View role="radiogroup" aria-label={FIELD_LABEL} style={styles.options}>
           {HYGIENE_RATING_LABELS.map((label, rating) => {

@@ -102,7 +102,11 @@ export function OnboardingScreen({
       )}
       {step.name === 'hygiene' && (
         <>
-          <HygieneFields form={form} trackFields={trackFields} />
+          <HygieneFields
+            form={form}
+            trackFields={trackFields}
+            isRatingLabelHidden
+          />
           {vendor.hygieneRating === null && (
             <UnratedButton onFinishLater={closeScreen} />
           )}

@@ -21,11 +21,7 @@ import { useCloseScreen } from '../hooks/useCloseScreen';
 
 type Summary = ComponentProps<typeof EmptyState>;
 
-function getSummary({
-  verificationStatus,
-  payoutStatus,
-  email,
-}: Vendor): Summary {
+function getSummary({ verificationStatus, payoutStatus }: Vendor): Summary {
   switch (verificationStatus) {
     case 'unsubmitted':
       return {
@@ -38,12 +34,13 @@ function getSummary({
       return {
         art: 'hourglass',
         tone: 'warning',
-        title: 'Thanks, we have it all',
-        message: `A review usually takes one working day. We'll tell you here and email ${email}.`,
+        title: "Thanks, it's with us",
+        message:
+          "A review usually takes one working day. We'll tell you here and by email.",
       };
     case 'rejected':
       return {
-        art: 'camera',
+        art: 'chat',
         tone: 'danger',
         title: "We can't approve you yet",
         message:

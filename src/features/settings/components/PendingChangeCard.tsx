@@ -30,14 +30,17 @@ export function PendingChangeCard({ change }: PendingChangeCardProps) {
         </Text>
         <Text tone={tone}>
           {isRejected
-            ? "You're still trading on the approved details below."
-            : 'It usually takes one working day. Until then you keep trading on the approved details below.'}
+            ? "You're still trading on your approved details."
+            : 'It usually takes one working day. Until then you keep trading on your approved details.'}
         </Text>
       </View>
       {change.rejectionReason !== null && (
         <Text variant="bodyLarge">{`“${change.rejectionReason}”`}</Text>
       )}
       <View>
+        <Text variant="caption" tone={tone}>
+          The details you sent
+        </Text>
         <Text weight="semiBold">{`${change.address}, ${change.city}, ${change.postcode}`}</Text>
         <Text>{`Hygiene rating ${change.hygieneRating}, register ID ${change.hygieneRegisterId}`}</Text>
       </View>

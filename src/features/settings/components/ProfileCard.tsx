@@ -17,7 +17,9 @@ export function ProfileCard({ vendor }: ProfileCardProps) {
       <Row wrap>
         <Avatar name={name} />
         <View style={styles.details}>
-          <Text variant="h3">{name}</Text>
+          <Text variant="h3" maxFontSizeMultiplier={1.5}>
+            {name}
+          </Text>
           <Row wrap gap="sm">
             <VerificationBadge status={vendor.verificationStatus} />
             {vendor.hygieneRating !== null && (

@@ -1,4 +1,6 @@
 import Joi from 'joi';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import type { Reauthentication } from '@api/endpoints/auth';
 import type { PrivateScreenProps } from '@app/navigation/routes';
@@ -26,6 +28,7 @@ export function ChangePasswordScreen({
 }: PrivateScreenProps<'ChangePassword'>) {
   const { hasPassword } = useVendor();
   const changePassword = useChangePassword();
+  const passwordInputRef = useRef<TextInput>(null);
   const form = useForm({
     initialValues: { proof: createInitialProof(hasPassword), password: '' },
     schema,
@@ -47,19 +50,20 @@ export function ChangePasswordScreen({
       submitLabel="Save password"
       form={form}
     >
-      <PasswordField
-        {...form.getInputProps('password')}
-        label="New password"
-        isNew
-        returnKeyType="done"
-      />
       <ReauthenticationField
         value={form.values.proof}
         error={form.getError('proof')}
         onChange={proof =>
           form.resetForm({ values: { ...form.values, proof } })
         }
-        onSubmit={form.submit}
+        onSubmit={() => passwordInputRef.current?.focus()}
+      />
+      <PasswordField
+        {...form.getInputProps('password')}
+        ref={passwordInputRef}
+        label="New password"
+        isNew
+        onSubmitEditing={form.submit}
       />
       <DiscardChangesSheet guard={guard} />
     </AuthFormScreen>

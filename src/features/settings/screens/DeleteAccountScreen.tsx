@@ -108,7 +108,7 @@ export function DeleteAccountScreen() {
               <ListRow
                 icon={Archive}
                 tone="neutral"
-                title="We keep only the amounts"
+                title="We keep your sales figures"
                 subtitle="They're needed for tax records. Save any statements you want first"
               />
             </ListCard>
