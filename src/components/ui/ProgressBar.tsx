@@ -53,6 +53,11 @@ export function ProgressBar({
 
 const useStyles = makeStyles(({ colors, radii }) => ({
   bar: { flexDirection: 'row', gap: 6 },
-  track: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.border },
+  track: {
+    flex: 1,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   fill: { height: 8, minWidth: 8, borderRadius: radii.pill },
 }));
