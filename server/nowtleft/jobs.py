@@ -1,8 +1,11 @@
 """Celery set-up, periodic job registration and task queueing."""
 
-from collections.abc import Callable
+import logging
+from collections.abc import Callable, Iterable
 from datetime import timedelta
+from time import monotonic
 from typing import Any
+from uuid import UUID
 
 from celery import Celery, Task, shared_task
 from flask import Flask, current_app
@@ -15,6 +18,7 @@ from nowtleft.database import call_after_commit
 from nowtleft.services import get_services
 
 TASK_TIME_LIMIT_SECONDS = 600
+RUN_TIME_LIMIT = timedelta(minutes=4)
 
 DEFAULT_QUEUE = "jobs"
 QUEUES_BY_TASK_PATTERN = {
@@ -29,6 +33,8 @@ broker_circuit = CircuitBreaker("queueing a task", (OperationalError, RedisError
 
 periodic_job_intervals: dict[str, timedelta] = {}
 
+logger = logging.getLogger(__name__)
+
 
 def periodic_job(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:
     """Register a task that runs every interval. It must be idempotent and catch up by itself."""
@@ -39,6 +45,18 @@ def periodic_job(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[]
         return shared_task(name=task_name)(function)
 
     return register_job
+
+
+def process_each(function: Callable[[UUID], object], row_ids: Iterable[UUID]) -> None:
+    """A row that fails, or is not reached within RUN_TIME_LIMIT, is left for the next run."""
+    deadline = monotonic() + RUN_TIME_LIMIT.total_seconds()
+    for row_id in row_ids:
+        if monotonic() > deadline:
+            return
+        try:
+            function(row_id)
+        except Exception:
+            logger.exception("%s failed for id=%s", function.__name__, row_id)
 
 
 def init_celery(app: Flask, config: Config) -> None:
