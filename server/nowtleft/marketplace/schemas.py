@@ -7,6 +7,7 @@ from marshmallow import fields, post_dump, validate
 from nowtleft.api.fields import Latitude, Longitude
 from nowtleft.api.pagination import PageQuerySchema, PageSchema
 from nowtleft.api.schemas import RequestSchema, ResponseSchema
+from nowtleft.clock import get_now
 from nowtleft.dishes.models import Allergen, DietaryTag
 from nowtleft.dishes.schemas import DishSummarySchema
 from nowtleft.listings.models import Listing, ListingFulfilment, ListingStatus
@@ -73,7 +74,7 @@ class PublicListingSchema(ResponseSchema):
         self, data: dict[str, Any], listing: Listing, **_: Any
     ) -> dict[str, Any]:
         is_approved = listing.vendor.verification_status == VerificationStatus.APPROVED
-        if listing.status == ListingStatus.ENDED or not is_approved:
+        if listing.has_ended(get_now()) or not is_approved:
             data.update(status=ListingStatus.ENDED.value, availableCount=0)
         return data
 

@@ -8,7 +8,7 @@ from nowtleft.vendors.models import VerificationStatus
 from nowtleft.vendors.service import update_vendor
 from tests.clients import create_vendor_client
 from tests.factories import create_dish, create_listing, create_vendor
-from tests.order_actions import post_order
+from tests.order_actions import post_cancel, post_order
 from tests.positions import HULL, LEEDS, choose_position
 
 
@@ -168,3 +168,12 @@ def test_feed_reach_equals_brute_force(subscribe, seed):
             distance_km = calculate_distance_km(subscriber_position, vendor_position)
             expected_counts = {1} if distance_km <= 5 else {0, 1} if distance_km <= 8 else {0}
             assert get_updates(socket, "id").count((listing_id,)) in expected_counts
+
+
+def test_restock_after_the_window_arrives_as_ended(vendor_client, order, subscribe, clock):
+    socket = subscribe(LEEDS)
+    clock.advance(minutes=61)
+
+    post_cancel(vendor_client, order)
+
+    assert get_updates(socket, "status", "availableCount") == [("ended", 0)]
