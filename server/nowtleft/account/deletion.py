@@ -14,7 +14,7 @@ from nowtleft.errors import ConflictError
 from nowtleft.listings.lifecycle import end_listing, lock_unended_listings
 from nowtleft.listings.models import Listing
 from nowtleft.mail.models import OutgoingEmail
-from nowtleft.orders.models import Order, OrderStatus
+from nowtleft.orders.models import HAS_ENDED, Order, OrderStatus
 from nowtleft.photos.storage import PhotoKind, delete_photo
 from nowtleft.vendors.models import PayoutStatus, Vendor, VerificationStatus
 from nowtleft.verification.photos import replace_photos
@@ -53,6 +53,7 @@ def lock_unpaid_no_shows(vendor: Vendor) -> None:
     db.session.execute(
         select(Order.id)
         .filter_by(vendor_id=vendor.id, status=OrderStatus.NO_SHOW, payable_at=None)
+        .where(HAS_ENDED)
         .order_by(Order.id)
         .with_for_update(key_share=True)
     )
@@ -72,7 +73,7 @@ def erase_trading_text(vendor: Vendor) -> None:
     db.session.execute(update(Listing).where(Listing.vendor_id == vendor.id).values(description=""))
     db.session.execute(
         update(Order)
-        .where(Order.vendor_id == vendor.id)
+        .where(Order.vendor_id == vendor.id, HAS_ENDED)
         .values(customer_initial="", rider_id=None, cancel_reason=None)
     )
 

@@ -14,7 +14,7 @@ from nowtleft.dishes.signals import dish_changed
 from nowtleft.errors import NotFoundError
 from nowtleft.photos.storage import PhotoKind, delete_photo
 from nowtleft.realtime.events import publish_to_vendor
-from nowtleft.vendors.service import lock_vendor
+from nowtleft.vendors.service import lock_existing_vendor
 
 dish_schema = DishSchema()
 
@@ -74,8 +74,8 @@ def assign_values(dish: Dish, values: dict[str, Any]) -> None:
 
 
 def create_dish(vendor_id: UUID, values: dict[str, Any], idempotency_key: str | None) -> Dish:
+    lock_existing_vendor(vendor_id)
     if idempotency_key:
-        lock_vendor(vendor_id)
         statement = select(Dish).filter_by(vendor_id=vendor_id, idempotency_key=idempotency_key)
         if existing_dish := db.session.scalar(statement):
             return existing_dish

@@ -258,4 +258,6 @@ class Order(Model):
 IS_OPEN = Order.status.in_([literal_column(f"'{status}'") for status in OPEN_STATUSES])
 """The literals are inlined so that prepared statements can use the partial index."""
 
+HAS_ENDED = Order.ended_at.is_not(None)
+"""Every index on vendor_id is partial. This condition selects the one over past orders."""
 IS_AWAITING_STATEMENT = and_(Order.payable_at.is_not(None), ~Order.is_on_statement)

@@ -2,10 +2,15 @@ from functools import partial
 from io import BytesIO
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from dev.tasks import run_periodic_jobs
-from nowtleft.database import db
+from nowtleft.account import deletion
+from nowtleft.auth.reauthentication import IdentityProof
+from nowtleft.database import db, transaction
+from nowtleft.dishes import service as dish_service
+from nowtleft.dishes.models import Category
+from nowtleft.errors import UnauthenticatedError
 from nowtleft.orders.models import Order, OrderStatus
 from nowtleft.photos.storage import get_file_system
 from nowtleft.statements.models import Statement
@@ -195,3 +200,23 @@ def test_deletion_and_an_order_never_both_succeed(
 
     outcome = (deletion.status_code, placement.status_code, db.session.query(Order).count())
     assert outcome in [(204, 409, 0), (409, 201, 1)]
+
+
+def test_dish_request_that_deletion_overtook_is_refused(vendor, vendor_client):
+    values = {"name": "Pie", "category": Category.MAIN, "allergens": [], "menu_price_pence": 900}
+    delete_account(vendor_client)
+
+    with pytest.raises(UnauthenticatedError), transaction():
+        dish_service.create_dish(vendor.id, values, None)
+
+
+def test_deletion_reads_orders_only_through_indexes(vendor):
+    scan_count_query = text("SELECT pg_stat_get_xact_numscans('orders'::regclass)")
+
+    with transaction():
+        db.session.execute(text("SET LOCAL enable_seqscan = off"))
+        initial_scan_count = db.session.scalar(scan_count_query)
+        deletion.delete_account(vendor, IdentityProof())
+        final_scan_count = db.session.scalar(scan_count_query)
+
+    assert final_scan_count == initial_scan_count
