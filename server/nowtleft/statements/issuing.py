@@ -35,11 +35,11 @@ def get_due_condition(period_start: date) -> ColumnElement[bool]:
     has_orders = exists().where(
         Order.vendor_id == Vendor.id, get_includable_condition(period_start)
     )
-    was_approved = and_(
+    is_trading = and_(
         Vendor.verification_status == VerificationStatus.APPROVED,
-        Vendor.reviewed_at < get_day_start(period_start + WEEK),
+        Vendor.created_at < get_day_start(period_start + WEEK),
     )
-    return and_(Vendor.deleted_at.is_(None), ~has_statement, or_(was_approved, has_orders))
+    return and_(Vendor.deleted_at.is_(None), ~has_statement, or_(is_trading, has_orders))
 
 
 def list_due_vendor_ids(period_start: date) -> Sequence[UUID]:

@@ -8,6 +8,7 @@ from nowtleft.orders.transitions import mark_collected
 from nowtleft.statements import issuing
 from nowtleft.statements.tasks import issue_due_statements
 from nowtleft.vendors.models import VerificationStatus
+from tests.account_actions import post_approval
 from tests.clients import create_vendor_client, run_concurrently
 from tests.factories import create_listing, create_vendor
 from tests.order_actions import post_collected, post_ready
@@ -87,6 +88,19 @@ def test_lines_survive_a_dish_edit_and_a_no_show_correction(vendor_client, listi
 
     assert (edit.status_code, correction.status_code) == (200, 200)
     assert get_statements(vendor_client) == original_statements
+
+
+def test_statement_ignores_a_dish_edit_between_the_sale_and_monday(vendor_client, listing, clock):
+    sell_order(vendor_client, listing)
+    dish_edit = {"name": "Ramen", "category": "soup", "menuPricePence": 1400}
+    vendor_client.patch(f"/dishes/{listing.dish_id}", json=dish_edit)
+    vendor_client.patch(f"/listings/{listing.id}", json={"pricePence": 600})
+
+    run_jobs_at(clock, NEXT_MONDAY)
+
+    [line] = get_statements(vendor_client)[0]["lines"]
+    assert (line["dishName"], line["dishCategory"]) == ("Katsu curry", "main")
+    assert (line["unitPricePence"], *get_amounts(line)) == (450, 450, 45, 405)
 
 
 def test_late_replay_goes_on_the_next_statement_with_its_own_date(vendor_client, order, clock):
@@ -191,6 +205,18 @@ def test_empty_week_has_a_zero_statement_without_payout_or_email(
     [statement] = get_statements(vendor_client)
     assert (get_amounts(statement), statement["paidAt"]) == ((0, 0, 0), None)
     assert (payout_provider.payouts, mailer.messages) == ({}, [])
+
+
+def test_change_reviewed_before_a_late_job_keeps_the_zero_statement(
+    vendor, vendor_client, platform_client, clock
+):
+    vendor_client.patch("/me", json={"hygieneRating": 4})
+    clock.set(NEXT_MONDAY)
+    post_approval(platform_client, vendor)
+
+    run_statement_jobs()
+
+    assert [item["periodStart"] for item in get_statements(vendor_client)] == ["2027-01-11"]
 
 
 def test_unapproved_vendor_has_no_statement(clock):
