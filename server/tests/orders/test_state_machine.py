@@ -3,6 +3,7 @@
 from datetime import timedelta
 from decimal import ROUND_HALF_UP, Decimal
 
+import pytest
 from hypothesis import HealthCheck, seed, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
@@ -18,7 +19,10 @@ from nowtleft.clock import get_now
 from tests.clients import create_vendor_client
 from tests.factories import create_listing, create_vendor
 from tests.order_actions import post_cancel, post_collected, post_order, post_ready, post_rider
+from tests.statements.actions import get_order_ids, get_statements
+from tests.trading import get_amounts
 
+TRADING_DATE = "2027-01-13"
 ORDER_INDEXES = st.integers(0, 20)
 TAP_DELAYS = st.sampled_from([timedelta(minutes=minutes) for minutes in (1000, 20, 0)])
 ALLOWED_STATUS_CHANGES = {
@@ -115,6 +119,11 @@ class OrderMachine(RuleBasedStateMachine):
         self.clock.advance(minutes=minutes)
         run_periodic_jobs()
 
+    @rule()
+    def run_jobs_next_week(self):
+        self.clock.advance(weeks=1)
+        run_periodic_jobs()
+
     @invariant()
     def check_balances(self):
         items = [
@@ -130,6 +139,8 @@ class OrderMachine(RuleBasedStateMachine):
             check_history(self.orders.get(order_id, order), order)
             self.orders[order_id] = order
         check_stock(self.client.get(f"/listings/{self.listing.id}").json, items)
+        check_sales(self.client.get("/sales", query_string={"date": TRADING_DATE}).json, items)
+        check_statements(get_statements(self.client), self.client.get("/balance").json, items)
 
 
 def check_money(order, quantity, total_pence):
@@ -155,6 +166,29 @@ def check_stock(listing, orders):
     assert listing["soldCount"] == sold_count <= listing["quantity"]
     expected_status = "sold_out" if sold_count == listing["quantity"] else "live"
     assert listing["status"] in (expected_status, "ended")
+
+
+def sum_amounts(orders):
+    names = ("itemTotalPence", "platformFeePence", "vendorNetPence")
+    return tuple(sum(order[name] for order in orders) for name in names)
+
+
+def check_sales(sales, orders):
+    """London time equals UTC in January, so payableAt starts with the London date."""
+    day_orders = [order for order in orders if (order["payableAt"] or "").startswith(TRADING_DATE)]
+    item_count = sum(order["quantity"] for order in day_orders if order["status"] == "collected")
+    assert get_amounts(sales["today"]) == get_amounts(sales["week"]) == sum_amounts(day_orders)
+    assert sales["today"]["itemsSold"] == item_count
+    assert sales["today"]["co2SavedKg"] == pytest.approx(item_count * 1.3)
+
+
+def check_statements(statements, balance, orders):
+    """Each payable order is on one statement or in the upcoming balance."""
+    unstated_orders = {order["id"]: order for order in orders if order["payableAt"]}
+    for statement in statements:
+        stated_orders = [unstated_orders.pop(order_id) for order_id in get_order_ids(statement)]
+        assert get_amounts(statement) == sum_amounts(stated_orders)
+    assert balance["upcomingPence"] == sum_amounts(unstated_orders.values())[2]
 
 
 def test_stock_and_money_always_balance(clock, platform_client):
