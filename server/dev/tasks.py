@@ -3,6 +3,7 @@
 from contextvars import ContextVar
 
 from nowtleft.jobs import get_celery, periodic_job_intervals, send_task
+from nowtleft.mail.outbox import deliver_email
 
 is_running_inline = ContextVar("is_running_inline", default=False)
 
@@ -12,7 +13,8 @@ def run_task_inline(task_name: str, arguments: tuple[str, ...] = ()) -> None:
 
 
 def send_or_run_task(task_name: str, arguments: tuple[str, ...]) -> None:
-    if is_running_inline.get():
+    """Mail is always delivered inline, so that it is in the inbox when the request returns."""
+    if is_running_inline.get() or task_name == deliver_email.name:
         run_task_inline(task_name, arguments)
     else:
         send_task(task_name, arguments)
