@@ -6,6 +6,7 @@ import type { Vendor } from '@api/endpoints/vendor';
 export function createVendor(overrides: Partial<Vendor> = {}): Vendor {
   return {
     id: 'vendor-1',
+    authSubject: 'chef@example.com',
     email: 'chef@example.com',
     hasPassword: true,
     hasActivatedPayouts: true,

@@ -50,6 +50,9 @@ class NotificationSwitchesSchema(RequestSchema):
 
 class VendorSchema(ResponseSchema, NotificationSwitchesSchema):
     id = fields.UUID()
+    auth_subject = fields.String(
+        attribute="email", dump_only=True, metadata={"description": "What the vendor signs in as."}
+    )
     email = fields.String()
     has_password = fields.Boolean()
     business_name = fields.String(allow_none=True)

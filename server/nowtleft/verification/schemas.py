@@ -63,7 +63,8 @@ class ApprovedDetailsSchema(ReviewedDetailsSchema):
 
 
 class PendingReviewSchema(ResponseSchema):
-    vendor_id = fields.UUID(attribute="vendor.id")
+    id = fields.UUID(attribute="vendor.id", dump_only=True)
+    vendor_id = fields.UUID(attribute="vendor.id", metadata={"description": "The same as id."})
     email = fields.String(attribute="vendor.email")
     business_name = fields.String(attribute="vendor.business_name")
     phone = fields.String(attribute="vendor.phone")

@@ -67,3 +67,7 @@ def test_code_refused_at_signup_for_a_registered_address_still_signs_in(client, 
 
     assert (signup.status_code, signup.json["code"]) == (409, "account_exists")
     assert login.status_code == 200
+
+
+def test_auth_subject_is_the_email_address(vendor, vendor_client):
+    assert vendor_client.get("/me").json["authSubject"] == vendor.email

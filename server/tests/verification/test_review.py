@@ -21,6 +21,12 @@ def submit_application(vendor_client):
     post_verification(vendor_client)
 
 
+def test_queue_item_has_the_vendors_id(vendor, platform_client):
+    (review,) = list_reviews(platform_client)
+
+    assert review["id"] == review["vendorId"] == str(vendor.id)
+
+
 def test_queue_has_the_submission_with_working_photo_links(client, platform_client):
     (review,) = list_reviews(platform_client)
 
