@@ -12,6 +12,7 @@ from dev.releases import set_latest_version
 from dev.tasks import run_periodic_jobs
 from dev.vendors import create_trading_vendor
 from nowtleft.api.fields import EmailAddress, Latitude, Longitude, Text, Timestamp
+from nowtleft.api.pagination import ShortListQuerySchema, slice_page
 from nowtleft.api.schemas import RequestSchema
 from nowtleft.auth.schemas import AuthenticationSchema
 from nowtleft.auth.sessions import Authentication, start_session
@@ -36,7 +37,7 @@ class VendorRequestSchema(RequestSchema):
     payout_status = fields.Enum(PayoutStatus, by_value=True)
 
 
-class MailQuerySchema(RequestSchema):
+class MailQuerySchema(ShortListQuerySchema):
     to = EmailAddress(load_default=None)
 
 
@@ -70,7 +71,8 @@ def get_vendor(vendor_id: UUID) -> Vendor:
 @blueprint.get("/mail")
 @blueprint.arguments(MailQuerySchema, location="query")
 def list_mail(query: dict[str, Any]) -> dict[str, Any]:
-    return {"items": list_inbox(query["to"]), "nextCursor": None}
+    page = slice_page(list_inbox(query["to"]), query["limit"], query["cursor"])
+    return {"items": page.items, "nextCursor": page.next_cursor}
 
 
 @blueprint.post("/clock")

@@ -3,10 +3,10 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from marshmallow import fields, validate
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
@@ -20,13 +20,24 @@ MAXIMUM_PAGE_SIZE = 100
 DEFAULT_PAGE_SIZE = 50
 
 Item = TypeVar("Item")
+CursorInteger = Annotated[int, Field(ge=0, lt=2**31)]
+"""A count or a position, within the range of a PostgreSQL integer."""
+
+
+class PageLimit(fields.Integer):
+    def __init__(self, default: int | None) -> None:
+        super().__init__(load_default=default, validate=validate.Range(1, MAXIMUM_PAGE_SIZE))
 
 
 class PageQuerySchema(RequestSchema):
-    limit = fields.Integer(
-        load_default=DEFAULT_PAGE_SIZE, validate=validate.Range(1, MAXIMUM_PAGE_SIZE)
-    )
+    limit = PageLimit(DEFAULT_PAGE_SIZE)
     cursor = StorableString(load_default=None, validate=validate.Length(max=500))
+
+
+class ShortListQuerySchema(PageQuerySchema):
+    """For slice_page. Without limit, the page is the whole list."""
+
+    limit = PageLimit(None)
 
 
 class PageSchema(ResponseSchema):
@@ -47,8 +58,9 @@ def encode_cursor(sort_key: Sequence[Any]) -> str:
 
 def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
     tuple_type: Any = tuple
+    item_types = [CursorInteger if value_type is int else value_type for value_type in value_types]
     try:
-        sort_key: tuple[Any, ...] = TypeAdapter(tuple_type[*value_types]).validate_json(
+        sort_key: tuple[Any, ...] = TypeAdapter(tuple_type[*item_types]).validate_json(
             urlsafe_b64decode(cursor)
         )
     except ValueError:
@@ -76,3 +88,10 @@ def fetch_page(
         return Page(items)
     last_key = [getattr(items[limit - 1], column.key) for column in sort_columns]
     return Page(items[:limit], encode_cursor(last_key))
+
+
+def slice_page(items: Sequence[Item], limit: int | None, cursor: str | None) -> Page[Item]:
+    """Return the page after cursor of a list that is short enough to load whole."""
+    start = decode_cursor(cursor, [int])[0] if cursor else 0
+    end = start + (limit or len(items))
+    return Page(items[start:end], encode_cursor([end]) if end < len(items) else None)

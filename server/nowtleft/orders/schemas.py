@@ -10,7 +10,7 @@ from nowtleft.api.fields import (
     remove_invisible_characters,
 )
 from nowtleft.api.idempotency import IdempotencyKey
-from nowtleft.api.pagination import MAXIMUM_PAGE_SIZE, PageQuerySchema, PageSchema
+from nowtleft.api.pagination import MAXIMUM_PAGE_SIZE, PageLimit, PageQuerySchema, PageSchema
 from nowtleft.api.schemas import RequestSchema, ResponseSchema
 from nowtleft.config import RefundPolicy
 from nowtleft.dishes.models import Allergen, Category
@@ -103,9 +103,7 @@ class PlatformOrderPageSchema(PageSchema):
 
 
 class CurrentOrdersQuerySchema(PageQuerySchema):
-    limit = fields.Integer(
-        load_default=MAXIMUM_PAGE_SIZE, validate=validate.Range(1, MAXIMUM_PAGE_SIZE)
-    )
+    limit = PageLimit(MAXIMUM_PAGE_SIZE)
 
 
 class PlatformOrdersQuerySchema(PageQuerySchema):

@@ -2,7 +2,7 @@ from typing import Any
 
 from flask_smorest import Blueprint
 
-from nowtleft.api.pagination import Page
+from nowtleft.api.pagination import Page, slice_page
 from nowtleft.auth.guards import get_current_vendor, vendor_required
 from nowtleft.clock import get_today
 from nowtleft.sales import dishes, totals
@@ -41,5 +41,6 @@ def list_past_weeks(query: dict[str, Any]) -> Page[totals.Totals]:
 @blueprint.arguments(DishSalesQuerySchema(), location="query")
 @blueprint.response(200, DishSalesPageSchema)
 def list_dish_sales(query: dict[str, Any]) -> Page[dishes.DishSales]:
-    """List the portions sold and unsold of each dish in a range of dates, as one page"""
-    return Page(dishes.list_dish_sales(get_current_vendor().id, **query))
+    """List the portions sold and unsold of each dish in a range of dates"""
+    items = dishes.list_dish_sales(get_current_vendor().id, query["start_date"], query["end_date"])
+    return slice_page(items, query["limit"], query["cursor"])

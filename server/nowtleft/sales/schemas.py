@@ -1,10 +1,10 @@
 from datetime import date
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import ValidationError, fields, validates_schema
 
 from nowtleft.api.fields import SUPPORTED_YEARS
-from nowtleft.api.pagination import MAXIMUM_PAGE_SIZE, PageQuerySchema, PageSchema
+from nowtleft.api.pagination import PageLimit, PageQuerySchema, PageSchema, ShortListQuerySchema
 from nowtleft.api.schemas import RequestSchema, ResponseSchema
 from nowtleft.dishes.schemas import DishSummarySchema
 
@@ -24,12 +24,10 @@ class SalesQuerySchema(RequestSchema):
 
 
 class WeeksQuerySchema(PageQuerySchema):
-    limit = fields.Integer(
-        load_default=WEEKS_PER_PAGE, validate=validate.Range(1, MAXIMUM_PAGE_SIZE)
-    )
+    limit = PageLimit(WEEKS_PER_PAGE)
 
 
-class DishSalesQuerySchema(RequestSchema):
+class DishSalesQuerySchema(ShortListQuerySchema):
     start_date = fields.Date(required=True, validate=validate_year)
     end_date = fields.Date(required=True, validate=validate_year)
 

@@ -1,6 +1,8 @@
+from typing import Any
+
 from flask_smorest import Blueprint
 
-from nowtleft.api.pagination import Page
+from nowtleft.api.pagination import Page, ShortListQuerySchema, slice_page
 from nowtleft.vendors.cities import CITIES, City
 from nowtleft.vendors.schemas import CityPageSchema
 
@@ -8,7 +10,8 @@ blueprint = Blueprint("vendors", __name__)
 
 
 @blueprint.get("/cities")
+@blueprint.arguments(ShortListQuerySchema(), location="query")
 @blueprint.response(200, CityPageSchema)
-def list_cities() -> Page[City]:
+def list_cities(query: dict[str, Any]) -> Page[City]:
     """List the launch cities"""
-    return Page(list(CITIES.values()))
+    return slice_page(list(CITIES.values()), **query)

@@ -5,7 +5,7 @@ from flask import Response, request
 from flask_smorest import Blueprint
 
 from nowtleft.api.idempotency import IdempotencyHeaderSchema
-from nowtleft.api.pagination import Page, PageQuerySchema
+from nowtleft.api.pagination import Page, PageQuerySchema, ShortListQuerySchema, slice_page
 from nowtleft.auth.guards import get_current_vendor, vendor_required
 from nowtleft.database import transaction
 from nowtleft.photos.routes import JPEG_SCHEMA
@@ -52,10 +52,11 @@ def check_business_details(body: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.get("/verification/photos")
 @vendor_required
+@blueprint.arguments(ShortListQuerySchema(), location="query")
 @blueprint.response(200, schemas.VerificationPhotoPageSchema)
-def list_verification_photos() -> Page[VerificationPhoto]:
+def list_verification_photos(query: dict[str, Any]) -> Page[VerificationPhoto]:
     """List the photos of the latest submission"""
-    return Page(photos.list_photos(get_current_vendor().id))
+    return slice_page(photos.list_photos(get_current_vendor().id), **query)
 
 
 @blueprint.get("/photos/verification/<uuid:photo_id>.jpg")
