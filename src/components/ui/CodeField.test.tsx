@@ -13,3 +13,14 @@ it.each([' 123 456\n', '123-456', 'Your code is 123456', '1234567'])(
     expect(onChange).toHaveBeenCalledWith('123456');
   },
 );
+
+it('replaces existing digits with a whole pasted code', () => {
+  const onChange = jest.fn();
+  render(
+    <CodeField label="Code" value="000000" length={6} onChange={onChange} />,
+  );
+
+  fireEvent.changeText(screen.getByLabelText('Code'), '000000123 456');
+
+  expect(onChange).toHaveBeenCalledWith('123456');
+});

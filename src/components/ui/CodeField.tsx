@@ -24,6 +24,13 @@ export function CodeField({
 }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
 
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    // A whole code that is pasted after existing digits replaces them.
+    const isCodeAppended = digits.length === value.length + length;
+    onChange(isCodeAppended ? digits.slice(-length) : digits.slice(0, length));
+  }
+
   return (
     <Field {...fieldProps}>
       <View>
@@ -39,9 +46,7 @@ export function CodeField({
           ref={ref}
           aria-label={fieldProps.label}
           value={value}
-          onChangeText={text =>
-            onChange(text.replace(/\D/g, '').slice(0, length))
-          }
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus={autoFocus}

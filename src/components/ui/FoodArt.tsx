@@ -24,7 +24,7 @@ const ART_SOURCES = {
   chat: require('@lobehub/fluent-emoji-3d/assets/1f4ac.webp'),
   camera: require('@lobehub/fluent-emoji-3d/assets/1f4f8.webp'),
   hourglass: require('@lobehub/fluent-emoji-3d/assets/23f3.webp'),
-  envelope: require('@lobehub/fluent-emoji-3d/assets/1f4e8.webp'),
+  mailbox: require('@lobehub/fluent-emoji-3d/assets/1f4ec.webp'),
   key: require('@lobehub/fluent-emoji-3d/assets/1f511.webp'),
   celebration: require('@lobehub/fluent-emoji-3d/assets/1f389.webp'),
 } satisfies Record<string, ImageSourcePropType>;

@@ -40,7 +40,7 @@ const useStyles = makeStyles(({ radii, spacing, tones }) => ({
   introduction: { gap: spacing.sm, marginBottom: spacing.sm },
   artTile: {
     alignSelf: 'flex-start',
-    marginBottom: spacing.xs,
+    marginVertical: spacing.xs,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: tones.brand.background,

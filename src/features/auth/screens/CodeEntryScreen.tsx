@@ -45,7 +45,7 @@ export function CodeEntryScreen({
 
   return (
     <AuthFormScreen
-      art="envelope"
+      art="mailbox"
       title="Check your email"
       message={`We've sent a code to ${email}. It lasts 10 minutes.`}
       submitLabel="Continue"

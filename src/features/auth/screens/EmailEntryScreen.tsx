@@ -17,7 +17,7 @@ const INTRODUCTIONS: Record<CodePurpose, PageIntroductionProps> = {
     message: "We'll email you a six-digit code to check the address is yours.",
   },
   signIn: {
-    art: 'envelope',
+    art: 'mailbox',
     title: 'Sign in with a code',
     message: "No password needed. We'll email you a six-digit code.",
   },
