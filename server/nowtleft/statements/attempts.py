@@ -2,10 +2,10 @@
 
 import logging
 from collections.abc import Sequence
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from celery import shared_task
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from nowtleft.clock import get_now
 from nowtleft.database import db, transaction
@@ -26,11 +26,20 @@ from nowtleft.vendors.service import lock_vendor
 logger = logging.getLogger(__name__)
 
 
+def derive_idempotency_key(statement: Statement) -> str:
+    """The key is not random, so that a database restored from a backup repeats it."""
+    earlier_attempt_count = db.session.scalar(
+        select(func.count()).select_from(PayoutAttempt).where(PayoutAttempt.statement == statement)
+    )
+    return str(uuid5(statement.vendor_id, f"{statement.period_start}/{earlier_attempt_count}"))
+
+
 def start_attempt(vendor: Vendor, statement: Statement) -> PayoutAttempt:
+    idempotency_key = derive_idempotency_key(statement)
     attempt = PayoutAttempt(
         id=uuid4(),
         statement=statement,
-        idempotency_key=str(uuid4()),
+        idempotency_key=idempotency_key,
         bank_details_version=vendor.bank_details_version,
         created_at=get_now(),
     )

@@ -72,7 +72,7 @@ class Statement(Model):
     @property
     def reference(self) -> str:
         """The payment reference, within the 18 characters that UK bank transfers carry."""
-        return f"NL-{self.period_end:%y%m%d}-{self.id.hex[:6].upper()}"
+        return f"NL-{self.period_end:%y%m%d}-{self.vendor_id.hex[:6].upper()}"
 
 
 class PayoutAttempt(Model):
