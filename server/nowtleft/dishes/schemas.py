@@ -41,7 +41,12 @@ class DishRequestSchema(RequestSchema):
         data_key="co2PerPortionKg",
         allow_none=True,
         validate=validate.Range(Decimal("0.01"), 50, error="Enter a figure from 0.01 to 50 kg."),
-        metadata={"description": "Null or omitted uses the category's estimate."},
+        metadata={
+            "description": "Null or omitted uses the category's estimate.",
+            # apispec would write the validator's Decimal bounds as strings.
+            "minimum": 0.01,
+            "maximum": 50,
+        },
     )
 
 

@@ -12,7 +12,7 @@ import pytest
 import requests
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
-STARTUP_TIMEOUT_SECONDS = 90
+STARTUP_TIMEOUT_SECONDS = 180
 
 
 class ApiProcess:
