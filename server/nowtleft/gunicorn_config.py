@@ -17,7 +17,7 @@ SHUTDOWN_POLL_INTERVAL_SECONDS = 0.5
 
 class JsonLogger(glogging.Logger):
     def setup(self, settings: Any) -> None:
-        super().setup(settings)
+        super().setup(settings)  # type: ignore[no-untyped-call]
         for handler in self.error_log.handlers:
             handler.setFormatter(JsonFormatter())
 

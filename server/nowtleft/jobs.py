@@ -84,6 +84,7 @@ def init_celery(app: Flask, config: Config) -> None:
         task_publish_retry=False,
         task_ignore_result=True,
         task_soft_time_limit=TASK_TIME_LIMIT_SECONDS,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
         beat_schedule={
