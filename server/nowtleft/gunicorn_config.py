@@ -4,6 +4,7 @@ Never enable preload_app, or import the application here. Either imports psycopg
 gevent patches the standard library.
 """
 
+import gc
 import logging
 from typing import Any
 
@@ -40,6 +41,18 @@ def post_worker_init(worker: Any) -> None:
     hub: Any = gevent.get_hub()
     hub.print_exception = log_greenlet_error
     gevent.spawn(close_sockets_on_shutdown, worker)
+    # A full collection would otherwise visit every imported object, and stall all requests.
+    gc.freeze()
+
+
+def pre_request(_worker: Any, request: Any) -> None:
+    """Decline WebSocket compression, for which simple-websocket has no setting.
+
+    It keeps a zlib stream for each socket, and compresses a broadcast once for each subscriber.
+    """
+    request.headers = [
+        (name, value) for name, value in request.headers if name != "SEC-WEBSOCKET-EXTENSIONS"
+    ]
 
 
 worker_class = "gevent"

@@ -13,9 +13,9 @@ ENGINE_CLOSE_PACKET = "1"
 
 
 @contextmanager
-def open_socket(api, connect_packet="40/marketplace,"):
+def open_socket(api, connect_packet="40/marketplace,", **options):
     url = f"ws://127.0.0.1:{api.port}/socket.io/?EIO=4&transport=websocket"
-    with closing(websocket.create_connection(url, timeout=TIMEOUT_SECONDS)) as connection:
+    with closing(websocket.create_connection(url, TIMEOUT_SECONDS, **options)) as connection:
         connection.recv()
         connection.send(connect_packet)
         connection.connect_reply = connection.recv()
@@ -65,6 +65,11 @@ def test_trusted_proxy_supplies_the_scheme_and_the_limited_address(run_api):
 
     assert [response.status_code for response in responses] == [200, 200, 429]
     assert "Strict-Transport-Security" in responses[0].headers
+
+
+def test_socket_compression_is_declined(api):
+    with open_socket(api, header=["Sec-WebSocket-Extensions: permessage-deflate"]) as connection:
+        assert "sec-websocket-extensions" not in connection.getheaders()
 
 
 def test_chunked_body_is_accepted(api):
