@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm import aliased, joinedload, selectinload
 
 from nowtleft.database import db
 from nowtleft.errors import NotFoundError
@@ -19,6 +19,8 @@ SELECT_FOR_UPDATE = (
     .execution_options(populate_existing=True)
 )
 SELECT_FOR_UPDATE_BY_ID = SELECT_FOR_UPDATE.where(Listing.id == bindparam("listing_id"))
+RELOAD_VENDOR = selectinload(Listing.vendor)
+"""A request loads its vendor before the lock, and the marketplace must not get that old copy."""
 
 UNLOCKED_LISTING = aliased(Listing)
 SELECT_FOR_UPDATE_WITH_VENDOR = (
@@ -37,8 +39,9 @@ def refresh_stale_dish(listing: Listing) -> None:
 
 
 def lock_listing(listing_id: UUID, vendor_id: UUID | None = None) -> Listing:
-    """Reload the listing and its dish under a row lock. If given, vendor_id must own it."""
-    listing = db.session.scalar(SELECT_FOR_UPDATE_BY_ID, {"listing_id": listing_id})
+    """Reload the listing, dish and vendor under a row lock. If given, vendor_id must own it."""
+    statement = SELECT_FOR_UPDATE_BY_ID.options(RELOAD_VENDOR)
+    listing = db.session.scalar(statement, {"listing_id": listing_id})
     if listing is None or vendor_id not in (None, listing.vendor_id):
         raise NotFoundError("listing")
     refresh_stale_dish(listing)
@@ -63,7 +66,7 @@ def lock_listing_with_vendor(listing_id: UUID) -> Listing:
 def lock_unended_listings(*conditions: ColumnElement[bool]) -> Sequence[Listing]:
     """Lock the matching live and sold-out listings, in id order so that callers cannot deadlock."""
     listings = db.session.scalars(
-        SELECT_FOR_UPDATE.where(IS_UNENDED, *conditions).order_by(Listing.id)
+        SELECT_FOR_UPDATE.options(RELOAD_VENDOR).where(IS_UNENDED, *conditions).order_by(Listing.id)
     ).all()
     for listing in listings:
         refresh_stale_dish(listing)
