@@ -7,6 +7,8 @@ from nowtleft.services import get_services
 
 LONDON = ZoneInfo("Europe/London")
 LATEST_WINDOW_END = time(23, 58)
+DAY = timedelta(days=1)
+WEEK = timedelta(weeks=1)
 
 
 def get_now() -> datetime:
@@ -31,7 +33,7 @@ def get_day_start(day: date) -> datetime:
 
 def get_day_end(day: date) -> datetime:
     """Return the exclusive end of day, which is the start of the following day."""
-    return get_day_start(day + timedelta(days=1))
+    return get_day_start(day + DAY)
 
 
 def get_latest_window_end(day: date) -> datetime:

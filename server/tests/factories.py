@@ -8,8 +8,8 @@ from nowtleft.clock import get_now
 from nowtleft.database import db
 from nowtleft.dishes.models import Allergen, Category, Dish
 from nowtleft.listings.models import Listing, ListingFulfilment
-from nowtleft.money import calculate_platform_fee
 from nowtleft.orders.models import Order, OrderFulfilment
+from nowtleft.orders.placement import OrderRequest, create_order_values
 
 pickup_code_counter = count()
 
@@ -60,25 +60,7 @@ def create_listing(vendor, dish=None, **overrides):
 
 def create_order(listing, quantity=1, **overrides):
     """Insert an order without changing the listing's sold_count."""
-    item_total_pence = listing.price_pence * quantity
-    platform_fee_pence = calculate_platform_fee(item_total_pence)
-    defaults = {
-        "listing_id": listing.id,
-        "vendor_id": listing.vendor_id,
-        "dish_id": listing.dish_id,
-        "dish_name": listing.dish.name,
-        "dish_category": listing.dish.category,
-        "allergens": listing.dish.allergens,
-        "co2_per_portion_kg": listing.dish.co2_per_portion_kg,
-        "quantity": quantity,
-        "unit_price_pence": listing.price_pence,
-        "item_total_pence": item_total_pence,
-        "platform_fee_pence": platform_fee_pence,
-        "vendor_net_pence": item_total_pence - platform_fee_pence,
-        "fulfilment": OrderFulfilment.COLLECT,
-        "customer_initial": "S",
-        "pickup_code": f"{next(pickup_code_counter) % 10_000:04}",
-        "collect_by": listing.window_end,
-        "created_at": get_now(),
-    }
+    request = OrderRequest(listing.id, quantity, OrderFulfilment.COLLECT, "S")
+    defaults = create_order_values(request, listing, get_now())
+    defaults["pickup_code"] = f"{next(pickup_code_counter) % 10_000:04}"
     return save_row(Order(**defaults | overrides))

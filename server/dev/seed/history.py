@@ -10,7 +10,7 @@ from nowtleft.clock import get_today, get_week_start
 from nowtleft.database import db
 from nowtleft.dishes.models import Dish
 from nowtleft.listings.models import Listing, ListingFulfilment, ListingStatus
-from nowtleft.money import calculate_default_price, calculate_platform_fee
+from nowtleft.money import calculate_default_price
 from nowtleft.orders.models import (
     AlertStatus,
     Order,
@@ -19,6 +19,7 @@ from nowtleft.orders.models import (
     OrderStatus,
     RiderStatus,
 )
+from nowtleft.orders.placement import OrderRequest, create_order_values
 from nowtleft.orders.transitions import end_order
 
 WEEK_COUNT = 6
@@ -85,28 +86,12 @@ def create_finished_orders(listing: Listing, random: Random) -> Iterator[Order]:
 
 
 def create_order(listing: Listing, quantity: int, placed_at: datetime, random: Random) -> Order:
-    item_total_pence = listing.price_pence * quantity
-    fee_pence = calculate_platform_fee(item_total_pence)
-    dish = listing.dish
+    customer_initial = random.choice("ABCDEHJKLMNPRST")
+    request = OrderRequest(listing.id, quantity, OrderFulfilment.COLLECT, customer_initial)
     return Order(
-        listing_id=listing.id,
-        vendor_id=listing.vendor_id,
-        dish_id=dish.id,
-        dish_name=dish.name,
-        dish_category=dish.category,
-        allergens=dish.allergens,
-        co2_per_portion_kg=dish.co2_per_portion_kg,
-        quantity=quantity,
-        unit_price_pence=listing.price_pence,
-        item_total_pence=item_total_pence,
-        platform_fee_pence=fee_pence,
-        vendor_net_pence=item_total_pence - fee_pence,
-        fulfilment=OrderFulfilment.COLLECT,
-        customer_initial=random.choice("ABCDEHJKLMNPRST"),
+        **create_order_values(request, listing, placed_at),
         pickup_code=f"{random.randrange(10_000):04}",
-        collect_by=listing.window_end,
         placement_alert=AlertStatus.SEEN,
-        created_at=placed_at,
     )
 
 

@@ -9,11 +9,11 @@ from dev.payout_provider import state
 from dev.payout_provider.api import FAILURE_REASON
 from dev.seed.days import freeze_clock
 from dev.seed.history import list_history_week_starts
-from nowtleft.clock import get_day_start, get_now
+from nowtleft.clock import WEEK, get_day_start, get_now
 from nowtleft.database import db
 from nowtleft.payouts.provider import PayoutOutcome
 from nowtleft.statements.attempts import record_outcome
-from nowtleft.statements.issuing import WEEK, issue_statement
+from nowtleft.statements.issuing import issue_statement
 from nowtleft.statements.models import PayoutAttempt, Statement
 from nowtleft.vendors.models import Vendor
 

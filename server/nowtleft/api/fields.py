@@ -1,7 +1,7 @@
 """Request fields that accept input as people type it and refuse what PostgreSQL cannot store."""
 
 import re
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate
@@ -14,6 +14,14 @@ SUPPORTED_YEARS = range(2000, 2200)
 def remove_invisible_characters(text: str) -> str:
     """Remove whitespace, and the zero-width characters that come along with pasted text."""
     return INVISIBLE_CHARACTERS.sub("", text)
+
+
+def create_length_validators(min_length: int, max_length: int) -> list[validate.Length]:
+    too_short_message = "Use at least {min} characters." if min_length > 1 else "Fill this in."
+    return [
+        validate.Length(min=min_length, error=too_short_message),
+        validate.Length(max=max_length, error="Use {max} characters or fewer."),
+    ]
 
 
 class StorableString(fields.String):
@@ -34,11 +42,7 @@ class Text(StorableString):
     ) -> None:
         super().__init__(**kwargs)
         self.is_multiline = is_multiline
-        too_short_message = "Use at least {min} characters." if min_length > 1 else "Fill this in."
-        self.validators += [
-            validate.Length(min=min_length, error=too_short_message),
-            validate.Length(max=max_length, error="Use {max} characters or fewer."),
-        ]
+        self.validators += create_length_validators(min_length, max_length)
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         text = super()._deserialize(value, *args, **kwargs)
@@ -85,13 +89,17 @@ class BoundedInteger(fields.Integer):
         )
 
 
+def validate_year(day: date) -> None:
+    if day.year not in SUPPORTED_YEARS:
+        raise ValidationError("That date is out of range.")
+
+
 class Timestamp(fields.AwareDateTime):
     """An ISO 8601 time with an offset, loaded as UTC."""
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> datetime:
         instant = super()._deserialize(value, *args, **kwargs)
-        if instant.year not in SUPPORTED_YEARS:
-            raise ValidationError("That date is out of range.")
+        validate_year(instant)
         return instant.astimezone(UTC)
 
 

@@ -1,8 +1,8 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import ValidationError, fields, validates_schema
 
-from nowtleft.api.fields import Digits, EmailAddress, StorableString
+from nowtleft.api.fields import Digits, EmailAddress, StorableString, create_length_validators
 from nowtleft.api.schemas import RequestSchema, ResponseSchema
 from nowtleft.auth.codes import CODE_LENGTH
 from nowtleft.vendors.schemas import VendorSchema
@@ -20,11 +20,7 @@ class Code(Digits):
 class Password(StorableString):
     def __init__(self, min_length: int = 1, **kwargs: Any) -> None:
         super().__init__(**kwargs)
-        too_short_message = "Use at least {min} characters." if min_length > 1 else "Fill this in."
-        self.validators += [
-            validate.Length(min=min_length, error=too_short_message),
-            validate.Length(max=MAXIMUM_PASSWORD_LENGTH, error="Use {max} characters or fewer."),
-        ]
+        self.validators += create_length_validators(min_length, MAXIMUM_PASSWORD_LENGTH)
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         password = super()._deserialize(value, *args, **kwargs)

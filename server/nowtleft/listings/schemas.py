@@ -1,9 +1,8 @@
-from datetime import date
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from nowtleft.api.fields import SUPPORTED_YEARS, BoundedInteger, Timestamp
+from nowtleft.api.fields import BoundedInteger, Timestamp, validate_year
 from nowtleft.api.idempotency import IdempotencyKey
 from nowtleft.api.pagination import PageQuerySchema, PageSchema
 from nowtleft.api.schemas import RequestSchema, ResponseSchema
@@ -64,7 +63,7 @@ class ListingQuerySchema(PageQuerySchema):
     day = fields.Date(
         data_key="date",
         load_default=None,
-        validate=validate.Range(date(SUPPORTED_YEARS[0], 1, 1), date(SUPPORTED_YEARS[-1], 12, 31)),
+        validate=validate_year,
         metadata={"description": "A London date. Defaults to today."},
     )
 

@@ -14,7 +14,7 @@ from nowtleft.listings.models import Listing
 from nowtleft.live_sessions.models import LiveSession
 from nowtleft.live_sessions.service import build_featured_condition, find_session
 from nowtleft.money import format_pence
-from nowtleft.vendors.models import Vendor, VerificationStatus
+from nowtleft.vendors.models import IS_APPROVED
 
 CONTENT_SECURITY_POLICY = (
     "default-src 'none'; script-src 'self'; style-src 'self'; font-src 'self'; "
@@ -40,7 +40,7 @@ def list_page_listings(session: LiveSession | None) -> Sequence[Listing]:
         .options(joinedload(Listing.vendor))
         .where(
             build_featured_condition(session.vendor_id),
-            Listing.vendor.has(Vendor.verification_status == VerificationStatus.APPROVED),
+            Listing.vendor.has(IS_APPROVED),
         )
         .order_by(Listing.sold_count == Listing.quantity, Listing.created_at, Listing.id)
     ).all()

@@ -12,7 +12,6 @@ from nowtleft.dishes.models import Allergen, DietaryTag
 from nowtleft.dishes.schemas import DishSummarySchema
 from nowtleft.listings.models import Listing, ListingFulfilment, ListingStatus
 from nowtleft.vendors.cities import CityName
-from nowtleft.vendors.models import VerificationStatus
 
 DEFAULT_RADIUS_KM = 5
 MAXIMUM_RADIUS_KM = 25
@@ -73,8 +72,7 @@ class PublicListingSchema(ResponseSchema):
     def withdraw_if_unorderable(
         self, data: dict[str, Any], listing: Listing, **_: Any
     ) -> dict[str, Any]:
-        is_approved = listing.vendor.verification_status == VerificationStatus.APPROVED
-        if listing.has_ended(get_now()) or not is_approved:
+        if listing.has_ended(get_now()) or not listing.vendor.is_approved:
             data.update(status=ListingStatus.ENDED.value, availableCount=0)
         return data
 

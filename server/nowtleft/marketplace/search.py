@@ -22,11 +22,10 @@ from nowtleft.dishes.models import Allergen, DietaryTag, Dish
 from nowtleft.errors import NotFoundError
 from nowtleft.geography import EARTH_RADIUS_KM, Coordinates, calculate_bounding_box
 from nowtleft.listings.models import IS_UNENDED, Listing, ListingFulfilment, ListingStatus
-from nowtleft.vendors.models import VENDOR_POSITION, Vendor, VerificationStatus
+from nowtleft.vendors.models import IS_APPROVED, VENDOR_POSITION, Vendor
 
 ROUNDING_MARGIN_KM = 0.001
 
-IS_APPROVED = Vendor.verification_status == VerificationStatus.APPROVED
 
 SATISFYING_TAGS = {DietaryTag.VEGETARIAN: [DietaryTag.VEGETARIAN, DietaryTag.VEGAN]}
 
@@ -152,10 +151,6 @@ def search_nearby(query: NearbyQuery) -> Page[NearbyListing]:
 def get_public_listing(listing_id: UUID) -> Listing:
     """Return a live or sold-out listing of an approved vendor."""
     listing = db.session.get(Listing, listing_id, options=[joinedload(Listing.vendor)])
-    if (
-        listing is None
-        or listing.has_ended(get_now())
-        or listing.vendor.verification_status != VerificationStatus.APPROVED
-    ):
+    if listing is None or listing.has_ended(get_now()) or not listing.vendor.is_approved:
         raise NotFoundError("listing")
     return listing

@@ -4,12 +4,10 @@ import os
 from io import BytesIO
 from typing import IO
 
-from flask import request
 from PIL import Image, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 from werkzeug.datastructures import FileStorage
 
-from nowtleft.api.body_limits import MAXIMUM_BODY_BYTES
 from nowtleft.errors import FieldError
 from nowtleft.thread_pool import run_in_thread_pool
 
@@ -21,11 +19,6 @@ OUTPUT_QUALITY = 82
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 
 register_heif_opener()
-
-
-def allow_photo_upload(photo_count: int) -> None:
-    """Raise the current request's body limit. Call it before the body is read."""
-    request.max_content_length = photo_count * MAXIMUM_PHOTO_BYTES + MAXIMUM_BODY_BYTES
 
 
 def process_photo(upload: FileStorage, field_name: str) -> bytes:

@@ -2,8 +2,11 @@ from collections.abc import Callable
 from functools import wraps
 from typing import ParamSpec, TypeVar
 
+from flask import request
+
+from nowtleft.api.body_limits import MAXIMUM_BODY_BYTES
 from nowtleft.database import release_connection
-from nowtleft.photos.processing import allow_photo_upload
+from nowtleft.photos.processing import MAXIMUM_PHOTO_BYTES
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -20,7 +23,7 @@ def accept_photos(
     def decorate(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
         @wraps(view)
         def receive_upload(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
-            allow_photo_upload(photo_count)
+            request.max_content_length = photo_count * MAXIMUM_PHOTO_BYTES + MAXIMUM_BODY_BYTES
             release_connection()
             return view(*args, **kwargs)
 

@@ -3,18 +3,13 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validates_schema
 
-from nowtleft.api.fields import SUPPORTED_YEARS
+from nowtleft.api.fields import validate_year
 from nowtleft.api.pagination import PageLimit, PageQuerySchema, PageSchema, ShortListQuerySchema
 from nowtleft.api.schemas import RequestSchema, ResponseSchema
 from nowtleft.dishes.schemas import DishSummarySchema
 
 MAXIMUM_RANGE_DAYS = 31
 WEEKS_PER_PAGE = 12
-
-
-def validate_year(day: date) -> None:
-    if day.year not in SUPPORTED_YEARS:
-        raise ValidationError("That date is out of range.")
 
 
 class SalesQuerySchema(RequestSchema):

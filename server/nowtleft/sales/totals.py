@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,7 +10,9 @@ from sqlalchemy import Date, bindparam, cast, func, select
 
 from nowtleft.api.pagination import Page, decode_cursor, encode_cursor
 from nowtleft.clock import (
+    DAY,
     LONDON,
+    WEEK,
     get_day_end,
     get_day_start,
     get_london_date,
@@ -19,9 +21,6 @@ from nowtleft.clock import (
 )
 from nowtleft.database import db
 from nowtleft.orders.models import Order, OrderStatus
-
-DAY = timedelta(days=1)
-WEEK = timedelta(weeks=1)
 
 IS_COLLECTED = Order.status == OrderStatus.COLLECTED
 ITEMS_SOLD = func.coalesce(func.sum(Order.quantity).filter(IS_COLLECTED), 0)

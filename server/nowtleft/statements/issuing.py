@@ -1,21 +1,19 @@
 """Puts every payable order on exactly one weekly statement."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, or_, select
 
-from nowtleft.clock import get_day_start, get_now, get_week_start
+from nowtleft.clock import DAY, WEEK, get_day_start, get_now, get_week_start
 from nowtleft.database import db
 from nowtleft.orders.models import IS_AWAITING_STATEMENT, Order, OrderStatus
 from nowtleft.statements.attempts import start_attempt
 from nowtleft.statements.models import PayoutState, Statement, StatementLine
 from nowtleft.statements.notifications import email_statement, publish_statement
-from nowtleft.vendors.models import Vendor, VerificationStatus
+from nowtleft.vendors.models import IS_APPROVED, Vendor
 from nowtleft.vendors.service import lock_vendor
-
-WEEK = timedelta(weeks=1)
 
 
 def get_last_period_start(today: date) -> date:
@@ -35,10 +33,7 @@ def get_due_condition(period_start: date) -> ColumnElement[bool]:
     has_orders = exists().where(
         Order.vendor_id == Vendor.id, get_includable_condition(period_start)
     )
-    is_trading = and_(
-        Vendor.verification_status == VerificationStatus.APPROVED,
-        Vendor.created_at < get_day_start(period_start + WEEK),
-    )
+    is_trading = and_(IS_APPROVED, Vendor.created_at < get_day_start(period_start + WEEK))
     return and_(Vendor.deleted_at.is_(None), ~has_statement, or_(is_trading, has_orders))
 
 
@@ -90,7 +85,7 @@ def issue_statement(vendor_id: UUID, period_start: date) -> Statement | None:
     statement = Statement(
         vendor_id=vendor_id,
         period_start=period_start,
-        period_end=period_start + timedelta(days=6),
+        period_end=period_start + WEEK - DAY,
         lines=lines,
         order_count=len(lines),
         gross_pence=sum(line.gross_pence for line in lines),

@@ -6,12 +6,11 @@ from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.orm import selectinload
 
 from nowtleft.api.pagination import Page, fetch_page
-from nowtleft.clock import get_today, get_week_start
+from nowtleft.clock import WEEK, get_today, get_week_start
 from nowtleft.database import db
 from nowtleft.errors import NotFoundError
 from nowtleft.orders.models import IS_AWAITING_STATEMENT, Order
 from nowtleft.statements.issuing import (
-    WEEK,
     get_includable_condition,
     get_last_period_start,
     is_statement_due,

@@ -99,15 +99,20 @@ class Vendor(Model):
         return self.password_hash is not None
 
     @property
+    def is_approved(self) -> bool:
+        return self.verification_status == VerificationStatus.APPROVED
+
+    @property
     def listing_blocker(self) -> ListingBlocker | None:
         """The first step that the vendor must complete before posting a listing."""
-        if self.verification_status != VerificationStatus.APPROVED:
+        if not self.is_approved:
             return ListingBlocker.VERIFICATION_REQUIRED
         if self.payout_status != PayoutStatus.ACTIVE:
             return ListingBlocker.PAYOUT_REQUIRED
         return None
 
 
+IS_APPROVED = Vendor.verification_status == VerificationStatus.APPROVED
 VENDOR_POSITION = func.point(Vendor.lng, Vendor.lat)
 
 Index("ix_vendors_position", VENDOR_POSITION, postgresql_using="gist")

@@ -5,7 +5,7 @@ from typing import Any
 from nowtleft.clock import get_now
 from nowtleft.errors import ConflictError
 from nowtleft.vendors.cities import parse_postcode
-from nowtleft.vendors.models import REVIEWED_ATTRIBUTES, PendingChange, Vendor, VerificationStatus
+from nowtleft.vendors.models import REVIEWED_ATTRIBUTES, PendingChange, Vendor
 from nowtleft.vendors.service import update_vendor
 
 
@@ -17,7 +17,7 @@ def update_profile(vendor: Vendor, values: dict[str, Any]) -> None:
     """Apply values to a locked vendor, holding those of REVIEWED_ATTRIBUTES for review."""
     reviewed_values = {name: values[name] for name in REVIEWED_ATTRIBUTES if name in values}
     other_values = {name: values[name] for name in values.keys() - reviewed_values.keys()}
-    if vendor.verification_status == VerificationStatus.APPROVED:
+    if vendor.is_approved:
         if reviewed_values:
             request_change(vendor, reviewed_values)
     elif any(getattr(vendor, name) != value for name, value in reviewed_values.items()):

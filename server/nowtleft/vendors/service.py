@@ -47,10 +47,6 @@ def lock_existing_vendor(vendor_id: UUID) -> Vendor:
     return vendor
 
 
-def publish_vendor_update(vendor: Vendor) -> None:
-    publish_to_vendor(vendor.id, "vendor:update", vendor_schema.dump(vendor))
-
-
 def update_vendor(vendor: Vendor, **values: Any) -> None:
     """Set attributes of a locked vendor, and notify its phones and the higher packages."""
     previous_coordinates = vendor.coordinates
@@ -59,4 +55,4 @@ def update_vendor(vendor: Vendor, **values: Any) -> None:
         setattr(vendor, name, values[name])
     if changed_names & MARKETPLACE_ATTRIBUTES:
         vendor_changed.send(vendor, previous_coordinates=previous_coordinates)
-    publish_vendor_update(vendor)
+    publish_to_vendor(vendor.id, "vendor:update", vendor_schema.dump(vendor))

@@ -63,8 +63,7 @@ def approve_vendor(
 ) -> Vendor:
     vendor = lock_vendor_for_review(vendor_id, submitted_at)
     change = vendor.pending_change
-    is_approved = vendor.verification_status == VerificationStatus.APPROVED
-    if is_approved and not change and (vendor.lat, vendor.lng) == (lat, lng):
+    if vendor.is_approved and not change and (vendor.lat, vendor.lng) == (lat, lng):
         return vendor
     require_pending_submission(vendor)
     values = get_reviewed_values(change or vendor)

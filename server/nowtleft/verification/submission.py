@@ -80,7 +80,7 @@ def submit_verification(
 
     vendor.submission_key = idempotency_key
     replace_photos(vendor.id, submission.kept_photo_ids, new_photo_ids)
-    if vendor.verification_status == VerificationStatus.APPROVED:
+    if vendor.is_approved:
         update_profile(vendor, submission.profile)
     else:
         update_vendor(
