@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import and_, delete, select, update
 
 from nowtleft.api.pagination import Page, fetch_page
 from nowtleft.chat.models import ChatMessage
@@ -15,7 +15,7 @@ from nowtleft.database import db
 from nowtleft.errors import ConflictError
 from nowtleft.orders.alerts import set_alerts_seen
 from nowtleft.orders.arrivals import create_fulfilment_error
-from nowtleft.orders.models import HAS_ENDED, MessagePreview, Order, SenderRole
+from nowtleft.orders.models import HAS_ENDED, IS_OPEN, MessagePreview, Order, SenderRole
 from nowtleft.orders.publishing import publish_to_order_platforms, record_vendor_change
 from nowtleft.realtime.events import publish_to_vendor
 
@@ -129,8 +129,9 @@ def mark_messages_read(
 
 
 def erase_vendor_chats(vendor_id: UUID) -> None:
-    """Delete every message of the vendor's ended orders, and each order's copy of the last one."""
-    has_messages = (Order.vendor_id == vendor_id) & HAS_ENDED & (Order.message_count > 0)
+    """Delete every message of the vendor's orders, and the copy of the last one on each order."""
+    # IS_OPEN | HAS_ENDED matches every order, and lets PostgreSQL use the two partial indexes.
+    has_messages = and_(Order.vendor_id == vendor_id, IS_OPEN | HAS_ENDED, Order.message_count > 0)
     order_ids = select(Order.id).where(has_messages)
     db.session.execute(delete(ChatMessage).where(ChatMessage.order_id.in_(order_ids)))
     db.session.execute(
