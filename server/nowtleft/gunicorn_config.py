@@ -45,16 +45,6 @@ def post_worker_init(worker: Any) -> None:
     gc.freeze()
 
 
-def pre_request(_worker: Any, request: Any) -> None:
-    """Decline WebSocket compression, for which simple-websocket has no setting.
-
-    It keeps a zlib stream for each socket, and compresses a broadcast once for each subscriber.
-    """
-    request.headers = [
-        (name, value) for name, value in request.headers if name != "SEC-WEBSOCKET-EXTENSIONS"
-    ]
-
-
 worker_class = "gevent"
 worker_connections = 10_000
 logger_class = JsonLogger
