@@ -1,9 +1,13 @@
 """Stores processed photos in a directory or an object store, in step with the transaction."""
 
+from collections.abc import Callable
 from contextlib import suppress
 from enum import StrEnum
+from threading import BoundedSemaphore
+from typing import TypeVar
 from uuid import UUID, uuid4
 
+import gevent
 from flask import Flask, Response, current_app
 from fsspec.core import url_to_fs
 from fsspec.implementations.dirfs import DirFileSystem
@@ -11,6 +15,13 @@ from fsspec.implementations.dirfs import DirFileSystem
 from nowtleft.config import Config, get_config
 from nowtleft.database import call_after_commit, call_after_rollback
 from nowtleft.errors import NotFoundError
+
+Result = TypeVar("Result")
+
+MAXIMUM_CONCURRENT_CALLS = 6
+"""Leaves some of gevent's 10 threads for the DNS lookups on which these calls wait."""
+
+call_semaphore = BoundedSemaphore(MAXIMUM_CONCURRENT_CALLS)
 
 
 class PhotoKind(StrEnum):
@@ -28,6 +39,24 @@ def get_file_system() -> DirFileSystem:
     return file_system
 
 
+def call_file_system(operation: Callable[[DirFileSystem], Result]) -> Result:
+    """Use a native thread: an object store's asyncio driver cannot be called from gevent's."""
+    file_system = get_file_system()
+
+    def capture_outcome() -> Result | Exception:
+        # gevent would also log a raised exception as unhandled.
+        try:
+            return operation(file_system)
+        except Exception as error:
+            return error
+
+    with call_semaphore:
+        outcome = gevent.get_hub().threadpool.apply(capture_outcome)
+    if isinstance(outcome, Exception):
+        raise outcome
+    return outcome
+
+
 def get_photo_path(kind: PhotoKind, photo_id: UUID) -> str:
     return f"{kind}/{photo_id}.jpg"
 
@@ -40,8 +69,8 @@ def save_photo(kind: PhotoKind, content: bytes) -> UUID:
     """Write content now and return its id. The file is removed if the transaction rolls back."""
     photo_id = uuid4()
     call_after_rollback(lambda: remove_photo_file(kind, photo_id))
-    get_file_system().makedirs(kind.value, exist_ok=True)
-    get_file_system().pipe_file(get_photo_path(kind, photo_id), content)
+    call_file_system(lambda files: files.makedirs(kind.value, exist_ok=True))
+    call_file_system(lambda files: files.pipe_file(get_photo_path(kind, photo_id), content))
     return photo_id
 
 
@@ -51,12 +80,12 @@ def delete_photo(kind: PhotoKind, photo_id: UUID) -> None:
 
 def remove_photo_file(kind: PhotoKind, photo_id: UUID) -> None:
     with suppress(FileNotFoundError):
-        get_file_system().rm_file(get_photo_path(kind, photo_id))
+        call_file_system(lambda files: files.rm_file(get_photo_path(kind, photo_id)))
 
 
 def create_photo_response(kind: PhotoKind, photo_id: UUID) -> Response:
     try:
-        content = get_file_system().cat_file(get_photo_path(kind, photo_id))
+        content = call_file_system(lambda files: files.cat_file(get_photo_path(kind, photo_id)))
     except FileNotFoundError:
         raise NotFoundError("photo") from None
     return Response(content, mimetype="image/jpeg")
