@@ -15,7 +15,7 @@ import {
   requestCode,
 } from './support/requests';
 import type { Placement } from './support/requests';
-import { VendorClient } from './support/vendorClient';
+import { POLL_INTERVAL_MS, VendorClient } from './support/vendorClient';
 
 const ORDER_COUNT = 1000;
 const VENDOR_COUNT = 5;
@@ -148,9 +148,12 @@ test('orders, taps and emails survive every fault', async ({ stack }) => {
   const vendors = await Promise.all(
     Array.from({ length: VENDOR_COUNT }, () => stack.createArrangementVendor()),
   );
-  const clients = vendors.map(
-    vendor => new VendorClient(stack.apiProxy.url, vendor.token),
-  );
+  const clients: VendorClient[] = [];
+  for (const vendor of vendors) {
+    clients.push(new VendorClient(stack.apiProxy.url, vendor.token));
+    // Phones start at different times, so their polls do not coincide.
+    await sleep(POLL_INTERVAL_MS / VENDOR_COUNT);
+  }
   const results = [];
   try {
     for (const fault of FAULTS) {

@@ -11,7 +11,7 @@ import {
 
 type Order = components['schemas']['Order'];
 
-const POLL_INTERVAL_MS = 10_000;
+export const POLL_INTERVAL_MS = 10_000;
 const PROBE_INTERVAL_MS = 5000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
