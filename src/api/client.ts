@@ -8,6 +8,7 @@ import {
   createConnectionError,
   isServerUnavailable,
 } from './errors';
+import type { ApiError } from './errors';
 import { expireSession, getSession, subscribeToVendorId } from './session';
 import type {
   ApiPath,
@@ -19,6 +20,7 @@ import type {
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 180 * SECOND_MS;
+const PROBE_REQUEST = { method: 'get', url: '/me' };
 
 interface RequestOptions<
   Method extends HttpMethod,
@@ -41,6 +43,26 @@ export const httpClient = axios.create({
 const conditionalResponses = new Map<string, { etag: string; data: unknown }>();
 subscribeToVendorId(() => conditionalResponses.clear());
 
+/** Sets `isServerAvailable` from one request that needs the database. */
+export function probeServer(): void {
+  sendRequest(PROBE_REQUEST).catch(() => {});
+}
+
+function updateServerAvailability(
+  { method, url }: AxiosRequestConfig,
+  error: ApiError,
+): void {
+  const isProbe = method === PROBE_REQUEST.method && url === PROBE_REQUEST.url;
+  if (!isServerUnavailable(error)) {
+    useConnectionStore.setState({ isServerAvailable: true });
+  } else if (error.status === null || isProbe) {
+    useConnectionStore.setState({ isServerAvailable: false });
+  } else if (getSession() && useConnectionStore.getState().isServerAvailable) {
+    // A 5xx can be confined to one endpoint, which is not an outage.
+    probeServer();
+  }
+}
+
 async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
   const session = getSession();
   let response: AxiosResponse;
@@ -58,9 +80,7 @@ async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
       throw error;
     }
     const apiError = convertAxiosError(error);
-    useConnectionStore.setState({
-      isServerAvailable: !isServerUnavailable(apiError),
-    });
+    updateServerAvailability(config, apiError);
     if (session && apiError.status === 401) {
       expireSession(session.token);
     }

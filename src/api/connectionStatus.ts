@@ -5,7 +5,7 @@ export type ConnectionStatus = 'connected' | 'reconnecting' | 'offline';
 
 interface ConnectionState {
   isNetworkOnline: boolean;
-  /** False after a request times out or gets a 5xx, until one is answered. */
+  /** False after a request gets no response or the probe fails, until one is answered. */
   isServerAvailable: boolean;
   /** True after a failed handshake, until one succeeds. */
   hasSocketFailed: boolean;

@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { registerServices } from '@services/registry';
 import type { Services, Unsubscribe } from '@services/types';
 import { SECOND_MS } from '@utils/time';
+import { probeServer } from './client';
 import { useConnectionStore } from './connectionStatus';
-import { fetchClock } from './endpoints/clock';
 import { queryClient } from './queryClient';
 import { getSession, restoreSession, subscribeToVendorId } from './session';
 import { isSocketConnected, reconnectSocket, startSocket } from './socket';
@@ -36,17 +36,23 @@ function watchAppState(): Unsubscribe {
 }
 
 /** Detects the end of a server outage during which the socket stayed open. */
-function probeServer(): void {
+function probeUnavailableServer(): void {
   const { isNetworkOnline, isServerAvailable } = useConnectionStore.getState();
   if (isNetworkOnline && !isServerAvailable) {
-    fetchClock().then(
-      () =>
-        queryClient.invalidateQueries({
-          predicate: query => query.state.status === 'error',
-        }),
-      () => {},
-    );
+    probeServer();
   }
+}
+
+/** Refetches the failed queries, whichever request was the first to be answered. */
+function watchServerRecovery(): Unsubscribe {
+  return useConnectionStore.subscribe(({ isServerAvailable }, previous) => {
+    if (isServerAvailable && !previous.isServerAvailable) {
+      queryClient.invalidateQueries(
+        { predicate: query => query.state.status === 'error' },
+        { cancelRefetch: false },
+      );
+    }
+  });
 }
 
 function watchSession(): Unsubscribe {
@@ -57,7 +63,7 @@ function watchSession(): Unsubscribe {
     stopConnection = undefined;
     if (getSession()) {
       const stopSocket = startSocket();
-      const probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
+      const probeTimer = setInterval(probeUnavailableServer, PROBE_INTERVAL_MS);
       stopConnection = () => {
         stopSocket();
         clearInterval(probeTimer);
@@ -84,6 +90,7 @@ export async function startApi(services: Services): Promise<void> {
   const subscriptions = [
     watchNetwork(services),
     watchAppState(),
+    watchServerRecovery(),
     watchSession(),
   ];
   stopCurrentApi = () => subscriptions.forEach(unsubscribe => unsubscribe());
