@@ -18,6 +18,7 @@ function getApiUrl() {
 
 const services = createNativeServices({
   apiUrl: getApiUrl(),
+  apiSchemaHash: process.env.API_SCHEMA_HASH,
   appVersion: process.env.APP_VERSION,
   mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN,
 });

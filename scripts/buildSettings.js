@@ -1,4 +1,13 @@
+const { createHash } = require('node:crypto');
 const { version } = require('../package.json');
+const { components } = require('../server/openapi.json');
+
+/** Changes whenever the shape of a resource that the app caches can have changed. */
+function hashApiSchemas() {
+  return createHash('sha256')
+    .update(JSON.stringify(components.schemas))
+    .digest('hex');
+}
 
 /** Returns the values that a phone bundle takes from the build's environment. */
 function readBuildSettings(environment = process.env) {
@@ -6,6 +15,7 @@ function readBuildSettings(environment = process.env) {
   return {
     // 0.0.0.0 is an address to listen on, not one that a phone can reach.
     API_HOST: apiHost === '0.0.0.0' ? '' : apiHost,
+    API_SCHEMA_HASH: hashApiSchemas(),
     API_URL: (environment.API_URL ?? '').trim().replace(/\/+$/, ''),
     APP_VERSION: version,
     MAPBOX_ACCESS_TOKEN: environment.MAPBOX_ACCESS_TOKEN?.trim() ?? '',

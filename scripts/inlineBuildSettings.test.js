@@ -33,6 +33,7 @@ it('gives a release the API address, version and map token', () => {
 
   expect(settings).toEqual({
     apiUrl: 'https://api.example.com',
+    apiSchemaHash: expect.stringMatching(/^[0-9a-f]{64}$/),
     appVersion: version,
     mapboxAccessToken: 'pk.example',
   });

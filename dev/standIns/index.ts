@@ -16,6 +16,7 @@ export const browserServices: Services = {
   ...device,
   config: {
     apiUrl: settings.apiUrl,
+    apiSchemaHash: 'preview',
     appVersion: settings.appVersion,
     platform: settings.platform,
   },

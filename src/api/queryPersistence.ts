@@ -11,7 +11,7 @@ import { queryClient } from './queryClient';
 
 export const QUERY_CACHE_KEY = 'query-cache';
 
-/** Increment when the shape of cached data changes within an app version. */
+/** Increment when a query's data changes shape without an API schema changing. */
 const QUERY_CACHE_VERSION = 1;
 const MAX_INACTIVE_AGE_MS = 7 * DAY_MS;
 
@@ -43,7 +43,7 @@ function serializeClient(client: PersistedClient): string {
 
 /**
  * Restores the cache stored for `vendorId` and persists later changes. A cache
- * that is corrupt, or from another vendor or app version, is discarded.
+ * that is corrupt, or from another vendor or API schema, is discarded.
  */
 export async function openQueryCache(vendorId: string): Promise<void> {
   const { storage, config } = getServices();
@@ -57,7 +57,7 @@ export async function openQueryCache(vendorId: string): Promise<void> {
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister,
-    buster: `${QUERY_CACHE_VERSION}:${config.appVersion}:${vendorId}`,
+    buster: `${QUERY_CACHE_VERSION}:${config.apiSchemaHash}:${vendorId}`,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery },
   });

@@ -68,10 +68,19 @@ it('opens signed in when the stored cache is corrupt', async () => {
   expect(getSession().vendorId).toBe('vendor-1');
 });
 
-it("discards another app version's cache", async () => {
+it('restores the cache after an app update', async () => {
   await restartOffline({
     ...services,
     config: { ...services.config, appVersion: '1.1.0' },
+  });
+
+  expect(queryClient.getQueryData(['dishes'])).toEqual(['Katsu curry']);
+});
+
+it('discards a cache that was written for other API schemas', async () => {
+  await restartOffline({
+    ...services,
+    config: { ...services.config, apiSchemaHash: 'changed' },
   });
 
   expect(queryClient.getQueryData(['dishes'])).toBeUndefined();

@@ -8,6 +8,8 @@ export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 export interface AppConfig {
   /** Origin of the server, without a trailing slash. */
   apiUrl: string;
+  /** Identifies the API schemas that the app was built against. */
+  apiSchemaHash: string;
   appVersion: string;
   platform: 'ios' | 'android';
 }

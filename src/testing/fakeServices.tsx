@@ -63,7 +63,12 @@ export function createFakeServices(
   overrides: Partial<FakeServices> = {},
 ): FakeServices {
   return {
-    config: { apiUrl: 'http://api.test', appVersion: '1.0.0', platform: 'ios' },
+    config: {
+      apiUrl: 'http://api.test',
+      apiSchemaHash: 'test',
+      appVersion: '1.0.0',
+      platform: 'ios',
+    },
     storage: createFakeStorage(),
     keychain: createFakeKeychain(),
     network: createFakeNetwork(),

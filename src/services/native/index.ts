@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import type { Services } from '../types';
+import type { AppConfig, Services } from '../types';
 import { camera } from './camera';
 import { createForegroundService } from './foregroundService';
 import { keepAwake } from './keepAwake';
@@ -14,26 +14,23 @@ import { createStorage } from './storage';
 import { TimePicker } from './TimePicker';
 import { WebView } from './WebView';
 
-export interface BuildSettings {
-  apiUrl: string;
-  appVersion: string;
+interface BuildSettings extends Omit<AppConfig, 'platform'> {
   /** Empty when the build has no map. */
   mapboxAccessToken: string;
 }
 
 /** Call once, outside React: it registers Notifee's background handlers. */
 export function createNativeServices({
-  apiUrl,
-  appVersion,
   mapboxAccessToken,
+  ...settings
 }: BuildSettings): Services {
   const storage = createStorage();
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
   return {
-    config: { apiUrl, appVersion, platform },
+    config: { ...settings, platform },
     storage,
     keychain: createKeychain(storage),
-    network: createNetworkStatus(apiUrl),
+    network: createNetworkStatus(settings.apiUrl),
     push: createPushService(storage),
     foregroundService: createForegroundService(),
     sound: createSound(),
