@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { dehydrate } from '@tanstack/react-query';
 import type { Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type {
@@ -15,7 +16,9 @@ export const QUERY_CACHE_KEY = 'query-cache';
 const QUERY_CACHE_VERSION = 1;
 const MAX_INACTIVE_AGE_MS = 7 * DAY_MS;
 
-let persistence: { persister: Persister; unsubscribe(): void } | undefined;
+let persistence:
+  | { persister: Persister; buster: string; unsubscribe(): void }
+  | undefined;
 
 // The default drops a query whose last refetch failed, which would empty the
 // stored cache as soon as the device goes offline.
@@ -47,6 +50,7 @@ function serializeClient(client: PersistedClient): string {
  */
 export async function openQueryCache(vendorId: string): Promise<void> {
   const { storage, config } = getServices();
+  const buster = `${QUERY_CACHE_VERSION}:${config.apiSchemaHash}:${vendorId}`;
   const persister = createAsyncStoragePersister({
     storage,
     key: QUERY_CACHE_KEY,
@@ -57,12 +61,26 @@ export async function openQueryCache(vendorId: string): Promise<void> {
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister,
-    buster: `${QUERY_CACHE_VERSION}:${config.apiSchemaHash}:${vendorId}`,
+    buster,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery },
   });
-  persistence = { persister, unsubscribe };
+  persistence = { persister, buster, unsubscribe };
   await restoration.catch(() => queryClient.clear());
+}
+
+/** Stores the cache synchronously. The persister can be a second behind. */
+export function flushQueryCache(): void {
+  if (persistence) {
+    getServices().storage.setItem(
+      QUERY_CACHE_KEY,
+      serializeClient({
+        buster: persistence.buster,
+        timestamp: Date.now(),
+        clientState: dehydrate(queryClient, { shouldDehydrateQuery }),
+      }),
+    );
+  }
 }
 
 /** Empties the cache in memory and leaves the stored copy. */

@@ -1,3 +1,4 @@
+import { queryClient } from '@api/queryClient';
 import { getSession } from '@api/session';
 import { completeSignIn } from '@features/auth/hooks/useSignIn';
 import { createVendor } from '@testing/factories';
@@ -155,6 +156,20 @@ it('publishes a result while its action is still pending', async () => {
 
   expect(listener).toHaveBeenCalledWith({ order: createReadyOrder() });
   expect(listener).toHaveReturnedWith(['ready']);
+});
+
+it('stores a result before its action leaves the queue', async () => {
+  const unsubscribe = subscribeToActionResults(({ order }) =>
+    queryClient.setQueryData(['order'], order),
+  );
+  enqueueAction({ type: 'ready', ...TARGET });
+  await jest.advanceTimersByTimeAsync(0);
+  unsubscribe();
+
+  stopTestApi();
+  await startTestApi({ services, vendor: null });
+
+  expect(queryClient.getQueryData(['order'])).toEqual(createReadyOrder());
 });
 
 it('replays after a restart', async () => {

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { subscribeToRecovery } from '@api/connectionStatus';
 import { getErrorMessage, isRefusal } from '@api/errors';
+import { flushQueryCache } from '@api/queryPersistence';
 import { getSession } from '@api/session';
 import type { Unsubscribe } from '@services/types';
 import { SECOND_MS } from '@utils/time';
@@ -52,6 +53,8 @@ export function startReplay(): Unsubscribe {
 
   function handleResult(action: QueuedAction, result: ActionResult): void {
     resultListeners.forEach(listener => listener(result));
+    // The process can end at any time, so storage must always hold the action or its result.
+    flushQueryCache();
     useReplayStore.setState({ failureCount: 0 });
     settleAction(action);
   }
