@@ -17,6 +17,16 @@ export function fetchMessages(
   });
 }
 
+export function postMessage(
+  orderId: string,
+  body: Schemas['MessageRequest'],
+): Promise<ChatMessage> {
+  return callApi('post', '/orders/{order_id}/messages', {
+    path: { order_id: orderId },
+    body,
+  });
+}
+
 export function postMessagesRead(
   orderId: string,
   upToSequence: number,

@@ -11,6 +11,7 @@ import { startReplay, subscribeToActionResults } from './replay';
 
 const READY_PATH = '/orders/{order_id}/ready';
 const COLLECTED_PATH = '/orders/{order_id}/collected';
+const MESSAGES_PATH = '/orders/{order_id}/messages';
 const TARGET = { orderId: 'order-1', orderLabel: '1 × Pie for Customer S' };
 
 let services;
@@ -124,6 +125,20 @@ it('resends a message with the same clientId after a lost acknowledgement', asyn
   const [[, first], [, second]] = fakeSocket.emitWithAck.mock.calls;
   expect(first.clientId).toHaveLength(21);
   expect(second).toEqual(first);
+});
+
+it('sends a message over HTTP while the socket is disconnected', async () => {
+  fakeSocket.failHandshake();
+  fakeApi.respond('post', MESSAGES_PATH);
+
+  enqueueAction({ type: 'chat', body: 'Side door', ...TARGET });
+  const [{ id }] = useQueueStore.getState().pendingActions;
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(fakeApi.getRequests('post', MESSAGES_PATH)).toMatchObject([
+    { body: { clientId: id, body: 'Side door' } },
+  ]);
+  expect(getPendingTypes()).toEqual([]);
 });
 
 it('records a refusal and continues with the next action', async () => {

@@ -1,11 +1,11 @@
+import { postMessage } from '@api/endpoints/chat';
+import type { ChatMessage } from '@api/endpoints/chat';
 import { postOrderCollected, postOrderReady } from '@api/endpoints/orders';
 import type { Order } from '@api/endpoints/orders';
 import { ApiError } from '@api/errors';
-import { emitSocketEvent } from '@api/socket';
+import { emitSocketEvent, isSocketConnected } from '@api/socket';
 import type { Schemas } from '@api/types';
 import type { QueuedAction } from './queueStore';
-
-type ChatMessage = Schemas['ChatMessage'];
 
 type ChatAcknowledgement =
   | { ok: true; data: ChatMessage }
@@ -18,6 +18,11 @@ export interface ActionResult {
 }
 
 async function sendMessage(payload: Schemas['ChatSend']): Promise<ChatMessage> {
+  // A network can block websockets, and every later action waits for this one.
+  if (!isSocketConnected()) {
+    const { orderId, ...body } = payload;
+    return postMessage(orderId, body);
+  }
   const acknowledgement = await emitSocketEvent<ChatAcknowledgement>(
     'chat:send',
     payload,
