@@ -54,3 +54,15 @@ it.each([
 
   expect(applyPendingActions(order, [READY]).isArrivalUnseen).toBe(expected);
 });
+
+it("keeps its result's reference when another order's action is queued", () => {
+  const order = createOrder();
+  const firstResult = applyPendingActions(order, [READY]);
+
+  const secondResult = applyPendingActions(order, [
+    READY,
+    { ...READY, orderId: 'order-2' },
+  ]);
+
+  expect(secondResult).toBe(firstResult);
+});

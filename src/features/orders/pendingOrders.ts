@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Order } from '@api/endpoints/orders';
 import type { QueuedAction } from '@features/actionQueue/queueStore';
 
@@ -55,12 +56,21 @@ function applyAction(order: LocalOrder, action: QueuedAction): LocalOrder {
     : order;
 }
 
-/** Returns the same reference when no action changes `order`. */
+/** The last result for each order, so that its memoised card does not render again. */
+const lastResults = new WeakMap<Order, LocalOrder>();
+
+/** Returns `order` itself when no action changes it. */
 export function applyPendingActions(
   order: Order,
   actions: QueuedAction[],
 ): LocalOrder {
-  return actions
+  const localOrder = actions
     .filter(action => action.orderId === order.id)
     .reduce(applyAction, order);
+  if (localOrder === order) {
+    return order;
+  }
+  const result = replaceEqualDeep(lastResults.get(order), localOrder);
+  lastResults.set(order, result);
+  return result;
 }
