@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import {
   act,
   fireEventAsync,
@@ -59,5 +60,34 @@ it('recovers from cached data that fails to render', async () => {
   );
 
   expect(screen.getByText('0 dishes')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+it('keeps observers outside React attached after Reload everything', async () => {
+  const consoleError = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => {});
+  function BrokenScreen() {
+    throw new Error('BrokenScreen failed to render');
+  }
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ['orders'],
+    queryFn: () => [],
+  });
+  const unsubscribe = observer.subscribe(() => {});
+  await renderWithProviders(
+    <ErrorBoundary>
+      <BrokenScreen />
+    </ErrorBoundary>,
+    { vendor: null },
+  );
+
+  await fireEventAsync.press(
+    screen.getByRole('button', { name: 'Reload everything' }),
+  );
+  queryClient.setQueryData(['orders'], ['order-1']);
+
+  expect(observer.getCurrentResult().data).toEqual(['order-1']);
+  unsubscribe();
   consoleError.mockRestore();
 });

@@ -25,7 +25,9 @@ export class ErrorBoundary extends Component<
 
   /** Recovers from cached data that fails to render. Vendor stores are kept. */
   clearCacheAndRetry = (): void => {
-    queryClient.clear();
+    // `clear` would detach the observers outside React, which signal the alerts.
+    queryClient.removeQueries({ type: 'inactive' });
+    queryClient.resetQueries();
     this.retryRender();
   };
 
