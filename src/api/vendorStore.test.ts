@@ -1,6 +1,6 @@
 import { startTestApi, stopTestApi } from '@testing/testApi';
 import { expireSession, startSession } from './session';
-import { createVendorStore } from './vendorStore';
+import { createVendorStore, eraseVendorStores } from './vendorStore';
 
 const useNoteStore = createVendorStore({
   name: 'notes',
@@ -60,4 +60,12 @@ it('migrates state from an earlier version', () => {
   });
 
   expect(useDraftStore.getState()).toEqual({ drafts: ['Soup'] });
+});
+
+it('erases the state of a store that this process has not created', () => {
+  services.storage.setItem('onboarding-draft:vendor-2', '{}');
+
+  eraseVendorStores('vendor-2');
+
+  expect(services.storage.getItem('onboarding-draft:vendor-2')).toBeNull();
 });

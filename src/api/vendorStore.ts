@@ -4,17 +4,25 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { getServices } from '@services/registry';
 import { getSession, subscribeToVendorId } from './session';
 
+// Declared here because Metro evaluates a module on first use, so a store can
+// have persisted state without having been created in this process.
+const STORE_NAMES = [
+  'action-queue',
+  'alert-history',
+  'chat-drafts',
+  'keep-open-reminder',
+  'onboarding-draft',
+] as const;
+
 interface VendorStoreOptions<State> {
   /** Prefix of the storage key. Changing it loses the stored data. */
-  name: string;
+  name: (typeof STORE_NAMES)[number];
   /** Version of the stored format. Incrementing it requires `migrate`. */
   version: number;
   /** JSON-serialisable data. Actions are functions that call `setState`. */
   initialState: State;
   migrate?: (storedState: unknown, storedVersion: number) => State;
 }
-
-const storeNames: string[] = [];
 
 function getStorageKey(name: string, vendorId: string): string {
   return `${name}:${vendorId}`;
@@ -61,13 +69,12 @@ export function createVendorStore<State extends object>({
 
   loadVendorState(getSession()?.vendorId ?? null);
   subscribeToVendorId(loadVendorState);
-  storeNames.push(name);
   return store;
 }
 
 /** Removes the persisted state of every store for a signed-out `vendorId`. */
 export function eraseVendorStores(vendorId: string): void {
-  storeNames.forEach(name =>
+  STORE_NAMES.forEach(name =>
     getServices().storage.removeItem(getStorageKey(name, vendorId)),
   );
 }
