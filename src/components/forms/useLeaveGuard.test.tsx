@@ -1,23 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { navigationRef } from '@app/navigation/navigationRef';
 import { AppBar, Button } from '@components/ui';
 import { renderWithProviders } from '@testing/renderWithProviders';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { useLeaveGuard } from './useLeaveGuard';
 
 function GuardedScreen({ hasChanges }) {
-  const navigation = useNavigation();
   const guard = useLeaveGuard(hasChanges);
-
-  function saveForm() {
-    guard.allowLeave();
-    navigation.goBack();
-  }
 
   return (
     <>
       <AppBar title="Edit dish" />
-      <Button label="Save" onPress={saveForm} />
+      <Button label="Save" onPress={guard.closeScreen} />
       <DiscardChangesSheet guard={guard} />
     </>
   );
@@ -58,4 +53,19 @@ it('leaves a saved form without asking', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('Previous screen')).toBeOnTheScreen();
+});
+
+it('keeps a screen that opened over the form during the save', async () => {
+  await renderWithProviders(<GuardedScreen hasChanges />);
+  const { onPress: finishSave } = screen.UNSAFE_getByProps({
+    label: 'Save',
+  }).props;
+  await act(async () => navigationRef.dispatch(StackActions.push('Previous')));
+
+  await act(async () => finishSave());
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual([
+    'Previous',
+    'Previous',
+  ]);
 });

@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
@@ -8,6 +12,8 @@ export interface LeaveGuard {
   confirmLeave(): void;
   /** Call after saving, so that the navigation that follows is not blocked. */
   allowLeave(): void;
+  /** Removes this screen without asking, even if another now covers it. */
+  closeScreen(): void;
 }
 
 /**
@@ -27,6 +33,20 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
     }
   });
 
+  function allowLeave(): void {
+    isLeaveAllowedRef.current = true;
+  }
+
+  function closeScreen(): void {
+    allowLeave();
+    // Without `target`, the stack pops its top screen, which after a slow save
+    // can be an order that an alert opened.
+    navigation.dispatch(state => ({
+      ...StackActions.pop(),
+      target: state.key,
+    }));
+  }
+
   return {
     isConfirming: blockedAction !== undefined,
     cancelLeave: () => setBlockedAction(undefined),
@@ -36,8 +56,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
         navigation.dispatch(blockedAction);
       }
     },
-    allowLeave: () => {
-      isLeaveAllowedRef.current = true;
-    },
+    allowLeave,
+    closeScreen,
   };
 }

@@ -47,23 +47,18 @@ export function DishFormScreen({
     serverFieldNames: { too_large: 'photo' },
     onSubmit: async submission => {
       const savedDish = await saveDish(submission);
-      guard.allowLeave();
-      if (isForListing) {
+      if (isForListing && navigation.isFocused()) {
+        guard.allowLeave();
         navigation.popTo('NewListing', { dishId: savedDish.id });
       } else {
         showSuccessToast('Dish saved', savedDish.name);
-        navigation.goBack();
+        guard.closeScreen();
       }
     },
   });
   const guard = useLeaveGuard(form.dirty);
   const { scrollRef, trackFields } = useScrollToError(form);
   const { values, setFieldValue } = form;
-
-  function leaveDeletedDish(): void {
-    guard.allowLeave();
-    navigation.goBack();
-  }
 
   return (
     <ScrollScreen
@@ -72,7 +67,7 @@ export function DishFormScreen({
           title={dish ? 'Edit dish' : 'Add a dish'}
           trailing={
             dish && (
-              <DeleteDishButton dish={dish} onDeleted={leaveDeletedDish} />
+              <DeleteDishButton dish={dish} onDeleted={guard.closeScreen} />
             )
           }
         />

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { Reauthentication } from '@api/endpoints/auth';
-import type { PrivateScreenProps } from '@app/navigation/routes';
 import { DiscardChangesSheet, useForm, useLeaveGuard } from '@components/forms';
 import { showSuccessToast } from '@components/ui';
 import { AuthFormScreen } from '@features/auth/components/AuthFormScreen';
@@ -23,9 +22,7 @@ const schema = Joi.object<{ proof: Reauthentication; password: string }>({
   password: newPasswordSchema,
 });
 
-export function ChangePasswordScreen({
-  navigation,
-}: PrivateScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
   const { hasPassword } = useVendor();
   const changePassword = useChangePassword();
   const passwordInputRef = useRef<TextInput>(null);
@@ -36,8 +33,7 @@ export function ChangePasswordScreen({
     onSubmit: async ({ proof, password }) => {
       await changePassword.mutateAsync({ ...proof, password });
       showSuccessToast('Password saved');
-      guard.allowLeave();
-      navigation.goBack();
+      guard.closeScreen();
     },
   });
   const guard = useLeaveGuard(form.values.password !== '');

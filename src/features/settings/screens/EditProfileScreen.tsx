@@ -2,7 +2,6 @@ import Joi from 'joi';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 
-import type { PrivateScreenProps } from '@app/navigation/routes';
 import {
   DiscardChangesSheet,
   useForm,
@@ -34,9 +33,7 @@ import { getProfileChanges, hasReviewedChange } from '../profileChanges';
 
 const schema = Joi.object<Profile>({ ...businessKeys, ...hygieneKeys });
 
-export function EditProfileScreen({
-  navigation,
-}: PrivateScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const vendor = useVendor();
   const [initialValues] = useState(() => getProfileValues(vendor));
   const update = useUpdateVendor();
@@ -52,8 +49,7 @@ export function EditProfileScreen({
       const isInReview =
         pendingChange !== null && hasReviewedChange(profile, initialValues);
       showSuccessToast(isInReview ? 'Sent for review' : 'Profile saved');
-      guard.allowLeave();
-      navigation.goBack();
+      guard.closeScreen();
     },
   });
   const guard = useLeaveGuard(form.dirty);
