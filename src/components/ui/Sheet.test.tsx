@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
+import { navigationRef } from '@app/navigation/navigationRef';
+import { renderWithProviders } from '@testing/renderWithProviders';
 
 import { Sheet } from './Sheet';
 import { showSuccessToast } from './toast';
@@ -24,6 +26,23 @@ it("calls onClose for Android's back button", () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('calls onClose when another screen opens', async () => {
+  const onClose = jest.fn();
+  await renderWithProviders(<SheetScreen isVisible onClose={onClose} />);
+
+  await act(async () => navigationRef.navigate('Previous'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('dismisses the keyboard of the screen beneath it', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  render(<SheetScreen isVisible />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('keeps a toast visible when the sheet that displayed it closes', async () => {

@@ -1,6 +1,8 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { useContext, useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,7 +20,7 @@ import { useSwipeDown } from './useSwipeDown';
 
 export interface SheetProps {
   isVisible: boolean;
-  /** Called by the close button, the backdrop, a swipe down on the title and Android's back button. */
+  /** Called by the close button, the backdrop, a swipe down on the title, Android's back button and another screen opening. */
   onClose: () => void;
   /** Called when the closing animation ends. iOS can present another modal only after this. */
   onHidden?: () => void;
@@ -48,6 +50,14 @@ export function Sheet({
   const swipeHandlers = useSwipeDown(onClose);
   // The library replaces a duration of 0 with its default.
   const durationMs = useReducedMotion() ? 1 : motion.sheetDurationMs;
+  const navigation = useContext(NavigationContext);
+
+  // A modal would stay on top of a screen that a pressed notification opens.
+  useEffect(
+    () =>
+      isVisible ? navigation?.addListener('blur', () => onClose()) : undefined,
+    [isVisible, navigation, onClose],
+  );
 
   return (
     <Modal
@@ -55,6 +65,7 @@ export function Sheet({
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
+      onModalWillShow={Keyboard.dismiss}
       onModalShow={onShown}
       onModalHide={onHidden}
       animationInTiming={durationMs}
