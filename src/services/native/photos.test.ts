@@ -1,4 +1,4 @@
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { photos } from './photos';
 
@@ -20,6 +20,21 @@ function pickWithResponse(response, selectionLimit = 3) {
 
 it('returns a picked photo with a standard MIME type', async () => {
   expect(await pickWithResponse({ assets: [ASSET] })).toEqual([PHOTO]);
+});
+
+it.each([
+  ['ios', 500],
+  ['android', 0],
+])('on %s, allows the picker %i ms to close', async (platform, expectedMs) => {
+  jest.useFakeTimers({ now: 0 });
+  const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+
+  const resolvedAt = pickWithResponse({ assets: [ASSET] }).then(Date.now);
+  await jest.advanceTimersByTimeAsync(1000);
+  replacedPlatform.restore();
+  jest.useRealTimers();
+
+  expect(await resolvedAt).toBe(expectedMs);
 });
 
 it('asks for downscaled photos', async () => {

@@ -1,9 +1,10 @@
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 import type { LocalPhoto, Photos } from '../types';
 
 export const PHOTO_QUALITY = 0.7;
 const MAX_EDGE_PIXELS = 1600;
+const IOS_PICKER_DISMISSAL_MS = 500;
 
 function convertAsset({ uri, fileName, type }: Asset): LocalPhoto {
   if (!uri) {
@@ -33,6 +34,13 @@ async function pickFromLibrary(selectionLimit: number): Promise<LocalPhoto[]> {
   if (response.errorCode) {
     throw new Error(
       `launchImageLibrary failed with errorCode=${response.errorCode}: ${response.errorMessage}`,
+    );
+  }
+  // iOS returns the photos while the picker is still closing. A sheet that is
+  // dismissed during that transition stays presented and blocks every touch.
+  if (Platform.OS === 'ios' && response.assets?.length) {
+    await new Promise<void>(resolve =>
+      setTimeout(resolve, IOS_PICKER_DISMISSAL_MS),
     );
   }
   // Android's fallback document picker ignores the limit.

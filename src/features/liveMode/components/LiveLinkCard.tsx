@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -15,16 +16,15 @@ export function LiveLinkCard({ url }: { url: string }) {
   const { sharing } = useServices();
   const { businessName } = useVendor();
 
-  async function shareLink() {
-    try {
-      await sharing.shareLink({
+  const linkSharing = useMutation({
+    mutationFn: () =>
+      sharing.shareLink({
         url,
         message: `${businessName} is live on Nowtleft. Order before it's gone!`,
-      });
-    } catch {
-      showErrorToast("Couldn't share your link", 'Please try again.');
-    }
-  }
+      }),
+    onError: () =>
+      showErrorToast("Couldn't share your link", 'Please try again.'),
+  });
 
   return (
     <Card>
@@ -51,7 +51,13 @@ export function LiveLinkCard({ url }: { url: string }) {
             {url.replace(/^https?:\/\//, '')}
           </Text>
         </View>
-        <Button label="Share" icon={Share} size="medium" onPress={shareLink} />
+        <Button
+          label="Share"
+          icon={Share}
+          size="medium"
+          loading={linkSharing.isPending}
+          onPress={() => linkSharing.mutate()}
+        />
       </View>
     </Card>
   );

@@ -154,6 +154,17 @@ describe('while Live mode is on', () => {
     });
   });
 
+  it('disables Share while the share sheet is open', async () => {
+    const { services } = await renderOpenScreen();
+    services.sharing.shareLink.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('button', 'Share');
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled(),
+    );
+  });
+
   it('sends quick changes to the featured listings in order', async () => {
     let releaseResponses;
     const responseGate = new Promise(resolve => (releaseResponses = resolve));
