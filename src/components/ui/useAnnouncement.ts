@@ -1,11 +1,17 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears or changes. */
+/**
+ * Has the screen reader speak `message` when it appears or changes, unless its
+ * screen is covered: every mounted tab renders the same banners.
+ */
 export function useAnnouncement(message: string | null | undefined): void {
+  const navigation = useContext(NavigationContext);
+
   useEffect(() => {
-    if (message) {
+    if (message && navigation?.isFocused() !== false) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [message, navigation]);
 }
