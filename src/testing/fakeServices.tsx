@@ -105,3 +105,10 @@ export function createFakeServices(
     ...overrides,
   };
 }
+
+export function createPlatformServices(
+  platform: Services['config']['platform'],
+): FakeServices {
+  const services = createFakeServices();
+  return { ...services, config: { ...services.config, platform } };
+}
