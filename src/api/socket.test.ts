@@ -3,7 +3,6 @@ import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
 import { startTestApi } from '@testing/testApi';
 import { getConnectionStatus } from './connectionStatus';
-import { fetchVendor } from './endpoints/vendor';
 import { queryClient } from './queryClient';
 import { endSession, getSession, replaceToken } from './session';
 import { emitSocketEvent, subscribeToSocketEvent } from './socket';

@@ -1,8 +1,9 @@
 import { StackActions } from '@react-navigation/native';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '@app/navigation/navigationRef';
 import { AppBar, Button } from '@components/ui';
 import { renderWithProviders } from '@testing/renderWithProviders';
+import { pressButton } from '@testing/userActions';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -17,9 +18,6 @@ function GuardedScreen({ hasChanges }) {
     </>
   );
 }
-
-const pressButton = name =>
-  fireEventAsync.press(screen.getByRole('button', { name }));
 
 it('leaves an unedited form without asking', async () => {
   await renderWithProviders(<GuardedScreen hasChanges={false} />);

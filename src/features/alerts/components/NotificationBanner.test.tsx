@@ -1,12 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '@testing/fakeServices';
 import { renderWithProviders } from '@testing/renderWithProviders';
+import { pressButton } from '@testing/userActions';
 import { NotificationBanner } from './NotificationBanner';
 
 async function renderBanner(status) {
@@ -14,10 +10,6 @@ async function renderBanner(status) {
   services.push.getPermissionStatus.mockResolvedValue(status);
   await renderWithProviders(<NotificationBanner />, { services });
   return services.push;
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 it('explains before it requests permission', async () => {

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createClock, createDish, createListing } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { renderWithProviders } from '@testing/renderWithProviders';
+import { pressButton } from '@testing/userActions';
 import { NewListingScreen } from './NewListingScreen';
 
 async function renderScreen(
@@ -11,10 +12,6 @@ async function renderScreen(
   fakeApi.respond('get', '/dishes', { items: dishes, nextCursor: null });
   fakeApi.respond('get', '/listings', { items: [], nextCursor: null });
   await renderWithProviders(NewListingScreen, options);
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 it('shows the most-used dish first', async () => {

@@ -1,13 +1,9 @@
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createListing } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
 import { renderWithProviders } from '@testing/renderWithProviders';
+import { pressControl } from '@testing/userActions';
 import { useLiveSessionSync } from '../hooks/useLiveSession';
 import { LiveModeScreen } from './LiveModeScreen';
 
@@ -42,10 +38,6 @@ function renderScreen({ session = null, listings = [CURRY, SOUP] } = {}) {
   fakeApi.respond('get', '/live', { session });
   fakeApi.respond('get', '/listings', { items: listings, nextCursor: null });
   return renderWithProviders(SyncedScreen);
-}
-
-async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 function emitSession(overrides) {
