@@ -4,10 +4,10 @@ import {
   markOrdersSeen,
 } from './support/alerts';
 import { getBubble, postMessage } from './support/chat';
-import { createListing } from './support/factories';
+import { createListing, placeOrder } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/listings';
-import { getOrderCard, placeOrder } from './support/orders';
+import { getOrderCard } from './support/orders';
 
 const POLL_TIMEOUT_MS = 20_000;
 

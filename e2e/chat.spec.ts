@@ -7,10 +7,10 @@ import {
   postMessage,
   sendMessage,
 } from './support/chat';
-import { createListing } from './support/factories';
+import { createListing, placeOrder } from './support/factories';
 import { expect, test as base } from './support/fixtures';
 import { getButton } from './support/listings';
-import { getOrderCard, placeOrder } from './support/orders';
+import { getOrderCard } from './support/orders';
 import type { TestOrder } from './support/orders';
 
 const test = base.extend<{ order: TestOrder }>({

@@ -1,5 +1,5 @@
 import { fetchMessageBodies, sendMessage } from './support/chat';
-import { createListing } from './support/factories';
+import { createListing, placeOrder } from './support/factories';
 import { expect, test as base } from './support/fixtures';
 import {
   getButton,
@@ -14,7 +14,6 @@ import {
   markCollected,
   markReady,
   openOrder,
-  placeOrder,
 } from './support/orders';
 import type { TestOrder } from './support/orders';
 

@@ -1,4 +1,4 @@
-import { createDish, createListing } from './support/factories';
+import { createDish, createListing, placeOrder } from './support/factories';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
@@ -14,7 +14,6 @@ import {
   markCollected,
   markReady,
   openOrder,
-  placeOrder,
 } from './support/orders';
 import { getListingItem, openCustomerPanel } from './support/simulator';
 

@@ -1,9 +1,9 @@
 import { getAlertBanner, markOrdersSeen } from '../support/alerts';
 import { postMessage } from '../support/chat';
-import { createListing } from '../support/factories';
+import { createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/listings';
-import { openOrder, placeOrder } from '../support/orders';
+import { openOrder } from '../support/orders';
 
 test('alert banners', async ({ phone, vendor, platformApi, capture }) => {
   const listing = await createListing(vendor);

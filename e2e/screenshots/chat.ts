@@ -6,10 +6,9 @@ import {
   postMessage,
   sendMessage,
 } from '../support/chat';
-import { createListing } from '../support/factories';
+import { createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/listings';
-import { placeOrder } from '../support/orders';
 
 const MESSAGES_PATH = /\/messages$/;
 

@@ -1,6 +1,6 @@
 import { markOrdersSeen } from '../support/alerts';
 import type { ApiClient, TestVendor } from '../support/api';
-import { createDish, createListing } from '../support/factories';
+import { createDish, createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import {
   enterPickupCode,
@@ -8,7 +8,6 @@ import {
   markCollected,
   markReady,
   openOrder,
-  placeOrder,
 } from '../support/orders';
 import type { TestOrder } from '../support/orders';
 

@@ -3,26 +3,11 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { components } from '@api/schema';
 
-import type { ApiClient, TestVendor } from './api';
+import type { TestVendor } from './api';
 
 type Schemas = components['schemas'];
 
 export type TestOrder = Schemas['PlatformOrder'];
-
-/** Orders one portion for collection as Customer S, unless overridden. */
-export function placeOrder(
-  platformApi: ApiClient,
-  listing: Schemas['Listing'],
-  overrides: Partial<Schemas['PlaceOrderRequest']> = {},
-): Promise<TestOrder> {
-  return platformApi.post('/platform/orders', {
-    listingId: listing.id,
-    quantity: 1,
-    fulfilment: 'collect',
-    customerInitial: 'S',
-    ...overrides,
-  });
-}
 
 export function getOrderCard(page: Page, order: TestOrder): Locator {
   return page.getByRole('group', {
