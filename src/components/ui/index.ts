@@ -61,4 +61,5 @@ export { ToastHost } from './ToastHost';
 export { useAnnouncement } from './useAnnouncement';
 export { useBottomInset } from './useBottomInset';
 export { useHardwareBack } from './useHardwareBack';
+export { useTapGuard } from './useTapGuard';
 export { Wordmark } from './Wordmark';

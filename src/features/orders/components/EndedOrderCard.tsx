@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import type { Order } from '@api/endpoints/orders';
 import { Card, Row } from '@components/ui';
-import { ChatButton } from '@features/chat/components/ChatButton';
 import { formatPence } from '@utils/money';
 import { formatTime } from '@utils/time';
 import { formatCustomer, formatOrderLabel, formatStatus } from '../orderText';
+import { ChatButton } from './ChatButton';
 import { WaitingToSendBadge } from './OrderBadges';
 import { OrderSummary } from './OrderSummary';
 

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import type { Order } from '@api/endpoints/orders';
 import { Card, Row } from '@components/ui';
-import { ChatButton } from '@features/chat/components/ChatButton';
 import { formatPence } from '@utils/money';
 import { formatTime } from '@utils/time';
 import type { MainActionHandler } from '../hooks/useMainAction';
 import { getMainAction, getUrgency } from '../orderStatus';
 import { formatCustomer, formatOrderLabel } from '../orderText';
+import { ChatButton } from './ChatButton';
 import { MainActionButton } from './MainActionButton';
 import {
   ArrivalBadge,

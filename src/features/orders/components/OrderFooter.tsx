@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import type { Order } from '@api/endpoints/orders';
 import { useIsCompactLayout } from '@app/theme';
 import { Row } from '@components/ui';
-import { ChatButton } from '@features/chat/components/ChatButton';
 import type { MainActionHandler } from '../hooks/useMainAction';
 import type { MainAction } from '../orderStatus';
+import { ChatButton } from './ChatButton';
 import { MainActionButton } from './MainActionButton';
 
 interface OrderFooterProps {

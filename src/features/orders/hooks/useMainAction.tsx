@@ -1,13 +1,12 @@
 import { useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import type { Order } from '@api/endpoints/orders';
-import { showSuccessToast } from '@components/ui';
+import { showSuccessToast, useTapGuard } from '@components/ui';
 import { formatPence } from '@utils/money';
 import { PickupCodeSheet } from '../components/PickupCodeSheet';
 import { markOrderCollected, markOrderReady } from '../orderActions';
 import type { MainAction } from '../orderStatus';
 import { formatHandover, formatOrderLabel } from '../orderText';
-import { useTapGuard } from './useTapGuard';
 
 export type MainActionHandler = (order: Order, action: MainAction) => void;
 

@@ -4,6 +4,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
+import { TAP_GUARD_MS } from '@components/ui/useTapGuard';
 import { useActionReplay } from '@features/actionQueue/hooks/useActionQueue';
 import { useQueueStore } from '@features/actionQueue/queueStore';
 import { createClock, createListing, createVendor } from '@testing/factories';
@@ -17,7 +18,6 @@ import {
 import { renderWithProviders } from '@testing/renderWithProviders';
 import * as orderSummary from '../components/OrderSummary';
 import { useOrderSync } from '../hooks/useOrderSync';
-import { TAP_GUARD_MS } from '../hooks/useTapGuard';
 import { OrdersScreen } from './OrdersScreen';
 
 function SyncedOrdersScreen() {
