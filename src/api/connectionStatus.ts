@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Unsubscribe } from '@services/types';
 
-export type ConnectionStatus = 'connected' | 'reconnecting' | 'offline';
+type ConnectionStatus = 'connected' | 'reconnecting' | 'offline';
 
 interface ConnectionState {
   isNetworkOnline: boolean;

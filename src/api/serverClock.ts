@@ -5,7 +5,7 @@ import { fetchClock } from './endpoints/clock';
 import type { Clock } from './endpoints/clock';
 import { queryClient } from './queryClient';
 
-export interface ServerClock extends Clock {
+interface ServerClock extends Clock {
   /** Server time minus device time. */
   offsetMs: number;
 }

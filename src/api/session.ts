@@ -5,7 +5,7 @@ import { deleteQueryCache, openQueryCache } from './queryPersistence';
 
 const SESSION_FORMAT_VERSION = 1;
 
-export interface Session {
+interface Session {
   token: string;
   vendorId: string;
   /** When the token was received, in epoch milliseconds of the device clock. */

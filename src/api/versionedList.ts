@@ -1,7 +1,7 @@
 import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
 import type { QueryKey } from '@tanstack/react-query';
 
-export interface Versioned {
+interface Versioned {
   id: string;
   version: number;
 }

@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import type { ApiPath, HttpMethod, ResponseBody, Schemas } from '@api/types';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   url: string;
   query: unknown;

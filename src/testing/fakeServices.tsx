@@ -7,7 +7,7 @@ import type {
   Services,
 } from '@services/types';
 
-export interface FakeNetwork extends NetworkStatus {
+interface FakeNetwork extends NetworkStatus {
   setOnline(isOnline: boolean): void;
 }
 

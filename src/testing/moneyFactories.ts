@@ -6,7 +6,7 @@ import type {
 } from '@api/endpoints/statements';
 
 /** The totals of `itemsSold` portions at £5.00 and 1.3 kg each. */
-export function createTotals(
+function createTotals(
   startDate: string,
   endDate: string,
   itemsSold: number,

@@ -9,7 +9,7 @@ const CURRENCY_SUFFIX_PATTERN = / ?(?:£|gbp|pounds?|quid)$/;
 const GROUPED_POUNDS_PATTERN = /^\d{1,3}(?:,\d{3})+\.\d{1,2}$/;
 const POUNDS_PATTERN = /^(?=.*\d)(\d{0,7})(?:[.,·](\d{0,2}))?$/;
 
-export interface PriceBounds {
+interface PriceBounds {
   minimumPence: number;
   maximumPence: number;
 }

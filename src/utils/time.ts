@@ -6,7 +6,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** A Date, an ISO 8601 timestamp, or an ISO 8601 date such as "2027-01-04". */
-export type DateInput = Date | string;
+type DateInput = Date | string;
 
 // Dates are composed from single-field formatters: punctuation between fields
 // differs by platform, and formatToParts is unreliable on iOS.

@@ -7,7 +7,7 @@ export type Category = Dish['category'];
 export type Allergen = Dish['allergens'][number];
 export type DietaryTag = Dish['dietaryTags'][number];
 export type DishRequest = RequestBody<'post', '/dishes'>;
-export type DishChanges = RequestBody<'patch', '/dishes/{dish_id}'>;
+type DishChanges = RequestBody<'patch', '/dishes/{dish_id}'>;
 
 export function fetchDishes(cursor?: string): Promise<Schemas['DishPage']> {
   return callApi('get', '/dishes', {

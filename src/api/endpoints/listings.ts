@@ -4,7 +4,7 @@ import type { RequestBody, Schemas } from '../types';
 
 export type Listing = Schemas['Listing'];
 export type ListingRequest = Schemas['ListingDraft'];
-export type ListingChanges = RequestBody<'patch', '/listings/{listing_id}'>;
+type ListingChanges = RequestBody<'patch', '/listings/{listing_id}'>;
 type ListingPage = Schemas['ListingPage'];
 
 export function fetchDayListings(

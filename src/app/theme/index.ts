@@ -13,7 +13,7 @@ export {
   useIsCompactLayout,
   useTheme,
 } from './ThemeProvider';
-export { darkTheme, lightTheme, type Theme } from './themes';
+export { lightTheme, type Theme } from './themes';
 export {
   fonts,
   type FontWeight,

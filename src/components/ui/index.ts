@@ -1,7 +1,6 @@
 export { AmountRow } from './AmountRow';
 export { AmountSummary } from './AmountSummary';
 export { AppBar } from './AppBar';
-export { ArtComposition } from './ArtComposition';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
@@ -22,7 +21,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
-export { FoodArt, type FoodArtName } from './FoodArt';
+export { FoodArt } from './FoodArt';
 export { Gradient } from './Gradient';
 export { GradientHeader } from './GradientHeader';
 export { IconButton } from './IconButton';
@@ -31,7 +30,7 @@ export { LightStatusBar } from './LightStatusBar';
 export { ListCard } from './ListCard';
 export { listContentStyle, ListGap } from './listLayout';
 export { ListRow } from './ListRow';
-export { createOptions, type Option } from './option';
+export { createOptions } from './option';
 export {
   PageIntroduction,
   type PageIntroductionProps,
@@ -59,7 +58,6 @@ export { TextField, type TextFieldProps } from './TextField';
 export { hideToast, showErrorToast, showSuccessToast } from './toast';
 export { ToastHost } from './ToastHost';
 export { useAnnouncement } from './useAnnouncement';
-export { useBottomInset } from './useBottomInset';
 export { useHardwareBack } from './useHardwareBack';
 export { useTapGuard } from './useTapGuard';
 export { Wordmark } from './Wordmark';

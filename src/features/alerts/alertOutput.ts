@@ -6,7 +6,7 @@ import type { OrderAlert } from './orderAlerts';
 
 const VIBRATION_PATTERN_MS = [0, 400, 200, 400];
 
-export function getNotificationId({ kind, order }: OrderAlert): string {
+function getNotificationId({ kind, order }: OrderAlert): string {
   return `${kind}:${order.id}`;
 }
 

@@ -3,7 +3,7 @@ import type { Vendor } from '@api/endpoints/vendor';
 import { getUrgency, isOrderOpen } from '@features/orders/orderStatus';
 import type { LocalNotification } from '@services/types';
 
-export type AlertKind = LocalNotification['kind'];
+type AlertKind = LocalNotification['kind'];
 
 export interface OrderAlert {
   /** Identifies the event, whichever way it reached the phone. */

@@ -4,12 +4,7 @@ import type {
   RefusedAction,
 } from '@features/actionQueue/queueStore';
 
-export type MessageStatus =
-  | 'incoming'
-  | 'pending'
-  | 'delivered'
-  | 'read'
-  | 'refused';
+type MessageStatus = 'incoming' | 'pending' | 'delivered' | 'read' | 'refused';
 
 export interface ChatEntry {
   /** The `clientId` of the vendor's messages, so it survives the acknowledgement. */

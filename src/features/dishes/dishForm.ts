@@ -22,7 +22,7 @@ const CO2_PATTERN = /^(\d*[.,]?\d+) ?(?:kg)?$/i;
 /** A new photo, the URL of the saved one, or null for none. */
 export type DishPhoto = LocalPhoto | string | null;
 
-export interface DishValues {
+interface DishValues {
   photo: DishPhoto;
   name: string;
   menuPricePence: string;

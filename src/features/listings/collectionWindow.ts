@@ -24,7 +24,7 @@ export interface WindowChoice {
   durationMs: number;
 }
 
-export interface CollectionWindow {
+interface CollectionWindow {
   start: Date;
   end: Date;
   startsNow: boolean;

@@ -15,7 +15,7 @@ export interface OnboardingValues extends ProfileValues {
   photos: PhotoSelection;
 }
 
-export interface OnboardingDraft {
+interface OnboardingDraft {
   /** The vendor's `submittedAt` when the draft began. A later submission voids it. */
   submittedAt: string | null;
   stepIndex: number;

@@ -35,7 +35,7 @@ export const STEPS = [
   },
 ] as const;
 
-export type StepName = (typeof STEPS)[number]['name'];
+type StepName = (typeof STEPS)[number]['name'];
 
 /** Validates the fields of `stepName` and of the steps before it. */
 export function createStepSchema(

@@ -6,7 +6,7 @@ const DUE_SOON_MS = 10 * MINUTE_MS;
 export const URGENCY_INTERVAL_MS = 10 * SECOND_MS;
 
 /** `expired` is past the no-show deadline, before the server has said so. */
-export type Urgency = 'normal' | 'dueSoon' | 'overdue' | 'expired';
+type Urgency = 'normal' | 'dueSoon' | 'overdue' | 'expired';
 
 export type MainAction = 'ready' | 'collected';
 

@@ -8,7 +8,7 @@ export interface LocalOrder extends Order {
 }
 
 /** The server counts an action as having seen every alert before it. */
-function markAlertsSeen(order: LocalOrder, occurredAt: string): LocalOrder {
+function clearUnseenFlags(order: LocalOrder, occurredAt: string): LocalOrder {
   const hasArrivedSince =
     order.arrivedAt !== null &&
     Date.parse(order.arrivedAt) > Date.parse(occurredAt);
@@ -21,7 +21,7 @@ function markAlertsSeen(order: LocalOrder, occurredAt: string): LocalOrder {
 
 function applyReady(order: LocalOrder, occurredAt: string): LocalOrder {
   const readyOrder: LocalOrder = {
-    ...markAlertsSeen(order, occurredAt),
+    ...clearUnseenFlags(order, occurredAt),
     readyAt: occurredAt,
     timeline: [...order.timeline, { type: 'ready', occurredAt }],
     hasPendingAction: true,
@@ -34,7 +34,7 @@ function applyReady(order: LocalOrder, occurredAt: string): LocalOrder {
 
 function applyCollected(order: LocalOrder, occurredAt: string): LocalOrder {
   return {
-    ...markAlertsSeen(order, occurredAt),
+    ...clearUnseenFlags(order, occurredAt),
     status: 'collected',
     allowedActions: [],
     endedAt: occurredAt,

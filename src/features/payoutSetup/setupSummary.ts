@@ -7,7 +7,7 @@ import type { EmptyState } from '@components/ui';
 
 import type { SetupOutcome } from './hooks/usePayoutSetup';
 
-export interface SetupSummary extends ComponentProps<typeof EmptyState> {
+interface SetupSummary extends ComponentProps<typeof EmptyState> {
   /** The label of the button that opens the hosted page. Null when setup is done. */
   actionLabel: string | null;
 }

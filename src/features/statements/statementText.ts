@@ -2,7 +2,7 @@ import type { Statement, StatementLine } from '@api/endpoints/statements';
 import { formatDayMonth } from '@utils/time';
 
 /** `empty` is a statement with nothing due, which the server reports as paid. */
-export type DisplayStatus = Statement['status'] | 'empty';
+type DisplayStatus = Statement['status'] | 'empty';
 
 const NO_SHOW_EXPLANATION =
   "No-show: you marked the order ready, so you're paid even though nobody came.";

@@ -22,7 +22,7 @@ interface OpenLiveSessionProps {
 
 function formatOrderCount(orderCount: number): string {
   return orderCount > 0
-    ? `${formatCount(orderCount, 'order', 'orders')} from your live`
+    ? `${formatCount(orderCount, 'order')} from your live`
     : 'Ready for your first order';
 }
 

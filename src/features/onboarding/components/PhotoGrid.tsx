@@ -8,7 +8,7 @@ import { IconCircle, PressableScale, Text } from '@components/ui';
 
 import { MAX_PHOTO_COUNT, MIN_PHOTO_COUNT } from '../steps';
 
-export interface GridPhoto {
+interface GridPhoto {
   uri: string;
   isInvalid: boolean;
   onRemove(): void;
