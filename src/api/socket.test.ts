@@ -1,5 +1,4 @@
 import { createVendor } from '@testing/factories';
-import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
 import { startTestApi } from '@testing/testApi';
 import { getConnectionStatus } from './connectionStatus';

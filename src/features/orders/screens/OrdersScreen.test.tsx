@@ -276,6 +276,7 @@ describe('with no orders', () => {
 it('keeps the orders on screen when a refetch fails', async () => {
   await renderOrders([createOrder()]);
   fakeApi.reject('get', '/orders', 503);
+  fakeApi.reject('get', '/me', 503);
 
   await advanceTime(10_000);
 

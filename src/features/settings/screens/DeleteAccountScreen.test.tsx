@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { getSession } from '@api/session';
-import { createVendorStore } from '@api/vendorStore';
+import { setDraft } from '@features/chat/draftStore';
 import { fakeApi } from '@testing/fakeApi';
 import { renderWithProviders } from '@testing/renderWithProviders';
 import { fillInput, pressButton } from '@testing/userActions';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
-
-const useNoteStore = createVendorStore({
-  name: 'note',
-  version: 1,
-  initialState: { text: '' },
-});
 
 async function openConfirmation() {
   fakeApi.respond('get', '/me/deletion', { blockers: [] });
@@ -23,13 +17,13 @@ async function openConfirmation() {
 it("signs out and erases the vendor's stored data", async () => {
   fakeApi.respond('delete', '/me');
   const { services } = await openConfirmation();
-  useNoteStore.setState({ text: 'private' });
+  setDraft('order-1', 'private');
 
   await pressButton('Delete for good');
 
   await screen.findByText('Your account is deleted');
   expect(getSession()).toBeNull();
-  expect(services.storage.getItem('note:vendor-1')).toBeNull();
+  expect(services.storage.getItem('chat-drafts:vendor-1')).toBeNull();
 });
 
 it('shows a blocker that appeared after the check', async () => {
