@@ -254,3 +254,16 @@ test('a dish added from New listing is selected and can be posted', async ({
 
   await expect(getListingCard(page, 'Parkin')).toContainText('£4.30');
 });
+
+test('a double tap does not reach the step that it opens', async ({
+  vendor,
+  phone,
+}) => {
+  await createDish(vendor);
+  const page = await phone.open(vendor);
+
+  await getButton(page, 'New listing').dblclick();
+
+  await expect(page.getByText('What have you got left?')).toBeVisible();
+  await expect(getButton(page, 'Save dish')).toHaveCount(0);
+});

@@ -44,6 +44,7 @@
         overflow: hidden;
         transform: translateZ(0);
         background: #fff;
+        user-select: none;
       }
       #root {
         display: flex;

@@ -19,7 +19,11 @@ type Selection<Value> =
     };
 
 type ChipGroupProps<Value> = Omit<FieldProps, 'children' | 'counter'> &
-  Selection<Value> & { options: readonly Option<Value>[] };
+  Selection<Value> & {
+    options: readonly Option<Value>[];
+    /** Widens the chips to fill each line. */
+    isStretched?: boolean;
+  };
 
 export function ChipGroup<Value extends string | number>(
   props: ChipGroupProps<Value>,
@@ -59,6 +63,7 @@ export function ChipGroup<Value extends string | number>(
             label={option.label}
             role={props.multiple ? 'checkbox' : 'radio'}
             selected={isSelected(option.value)}
+            style={props.isStretched && styles.stretched}
             onPress={() => handlePress(option.value)}
           />
         ))}
@@ -74,4 +79,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
+  stretched: { flexGrow: 1 },
 });

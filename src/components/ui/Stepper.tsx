@@ -69,9 +69,9 @@ export function Stepper({
   const valueText = (
     <Text
       variant="h2"
+      tone={onValuePress ? 'brand' : 'primary'}
       tabular
       aria-live="polite"
-      style={onValuePress && styles.editableText}
     >
       {formattedValue}
     </Text>
@@ -122,10 +122,5 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-  },
-  editableText: {
-    textDecorationLine: 'underline',
-    textDecorationStyle: 'dotted',
-    textDecorationColor: colors.borderStrong,
   },
 }));

@@ -83,6 +83,7 @@ export function CollectionFields({ draft, onChange }: DraftFieldsProps) {
       <ChipGroup
         label="Collection lasts"
         isLabelHidden
+        isStretched
         options={DURATION_OPTIONS}
         value={draft.endMs === null ? draft.durationMs : null}
         onChange={durationMs => onChange({ durationMs, endMs: null })}

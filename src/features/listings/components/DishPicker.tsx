@@ -82,7 +82,7 @@ export function DishStrip({
           key={dish.id}
           dish={dish}
           isSelected={dish.id === selectedDishId}
-          isSmall
+          isHorizontal
           style={isCompact ? styles.wideStripTile : styles.stripTile}
           onPress={() => onSelect(dish.id)}
         />
@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
   },
-  stripTile: { width: 104 },
-  wideStripTile: { width: 140 },
+  stripTile: { maxWidth: 210 },
+  wideStripTile: { maxWidth: 240 },
 });

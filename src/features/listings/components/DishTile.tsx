@@ -1,5 +1,5 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Dish } from '@api/endpoints/dishes';
 import { spacing } from '@app/theme';
 import { Card, DishImage, Text } from '@components/ui';
@@ -10,8 +10,8 @@ const MAX_FONT_SCALE = 1.4;
 interface DishTileProps {
   dish: Dish;
   isSelected?: boolean;
-  /** A small tile has a smaller image and fewer lines for the name. */
-  isSmall?: boolean;
+  /** Puts the text beside the image, so that a long name adds no height. */
+  isHorizontal?: boolean;
   style: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -19,51 +19,58 @@ interface DishTileProps {
 export function DishTile({
   dish,
   isSelected = false,
-  isSmall = false,
+  isHorizontal = false,
   style,
   onPress,
 }: DishTileProps) {
   const price = formatPence(dish.menuPricePence);
+  const align = isHorizontal ? undefined : 'center';
 
   return (
     <Card
       aria-label={`${dish.name}, ${price}${isSelected ? ', selected' : ''}`}
       highlight={isSelected ? 'brand' : undefined}
-      style={[styles.tile, style]}
+      style={[isHorizontal ? styles.horizontal : styles.vertical, style]}
       onPress={onPress}
     >
-      <DishImage
-        category={dish.category}
-        photoUrl={dish.photoUrl}
-        size={isSmall ? 48 : 56}
-      />
-      <Text
-        variant="label"
-        align="center"
-        numberOfLines={isSmall ? 2 : 3}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.name}
-      >
-        {dish.name}
-      </Text>
-      <Text
-        variant="caption"
-        tone="secondary"
-        tabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {price}
-      </Text>
+      <DishImage category={dish.category} photoUrl={dish.photoUrl} />
+      <View style={isHorizontal ? styles.textBeside : styles.textBelow}>
+        <Text
+          variant="label"
+          align={align}
+          numberOfLines={isHorizontal ? 2 : 3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {dish.name}
+        </Text>
+        <Text
+          variant="caption"
+          tone="secondary"
+          align={align}
+          tabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {price}
+        </Text>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
+  vertical: {
     alignItems: 'center',
-    gap: 2,
+    gap: 6,
     paddingHorizontal: spacing.xs,
     paddingVertical: 10,
   },
-  name: { alignSelf: 'stretch', marginTop: spacing.xs },
+  horizontal: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  textBelow: { alignSelf: 'stretch', gap: 2 },
+  textBeside: { flexShrink: 1, gap: 2 },
 });

@@ -77,6 +77,7 @@ export function PriceSheet({
       <ChipGroup
         label="Quick prices"
         isLabelHidden
+        isStretched
         options={calculateQuickPrices(menuPricePence).map(value => ({
           value,
           label: formatPence(value),

@@ -21,6 +21,7 @@ import { DescriptionField } from '../components/DescriptionField';
 import { DishGrid, DishStrip } from '../components/DishPicker';
 import { ListingBlocker } from '../components/ListingBlocker';
 import { PostFooter } from '../components/PostFooter';
+import { TapBlocker } from '../components/TapBlocker';
 import { useLiveListings } from '../hooks/useListings';
 import { usePostDrafts } from '../hooks/usePostDrafts';
 import { createDraft } from '../listingDraft';
@@ -142,6 +143,7 @@ export function NewListingScreen({
   return (
     <>
       {renderStep()}
+      <TapBlocker key={firstDishId} />
       <DiscardChangesSheet guard={guard} />
     </>
   );
