@@ -1,5 +1,11 @@
-import type { SalesTotals } from '@api/endpoints/sales';
-import { formatDate, formatDateRange } from '@utils/time';
+import type { DailyTotals, SalesTotals } from '@api/endpoints/sales';
+import { formatPence } from '@utils/money';
+import {
+  formatDate,
+  formatDateRange,
+  formatDayMonth,
+  formatWeekday,
+} from '@utils/time';
 
 /** "0.2 kg" and "9.6 kg" below 10 kg, then "96 kg" and "1,250 kg". */
 export function formatKilograms(kilograms: number): string {
@@ -17,6 +23,12 @@ export function formatWeek(
   const year = endDate.slice(0, 4);
   const range = formatDateRange(startDate, endDate);
   return today.startsWith(year) ? range : `${range} ${year}`;
+}
+
+/** "Friday 8 Jan, £48.60". */
+export function formatDayEarnings({ date, netPence }: DailyTotals): string {
+  const amount = formatPence(netPence);
+  return `${formatWeekday(date)} ${formatDayMonth(date)}, ${amount}`;
 }
 
 export function formatEarningsLabel(

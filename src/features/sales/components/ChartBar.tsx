@@ -10,7 +10,8 @@ import {
 } from '@app/theme';
 import { PressableScale, Text } from '@components/ui';
 import { formatPence } from '@utils/money';
-import { formatDayMonth, formatShortWeekday, formatWeekday } from '@utils/time';
+import { formatShortWeekday } from '@utils/time';
+import { formatDayEarnings } from '../salesText';
 
 const MAX_BAR_HEIGHT = 116;
 const MIN_BAR_HEIGHT = 4;
@@ -46,7 +47,6 @@ export function ChartBar({
   const height = Math.max(ratio * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
   const amount = formatPence(day.netPence);
   const weekday = formatShortWeekday(day.date);
-  const dateLabel = `${formatWeekday(day.date)} ${formatDayMonth(day.date)}`;
   const fills = {
     highlighted: `url(#${gradientId})`,
     normal: colors.brandMuted,
@@ -57,7 +57,7 @@ export function ChartBar({
     <PressableScale
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${dateLabel}, ${amount}`}
+      aria-label={formatDayEarnings(day)}
       onPress={onPress}
       style={[styles.column, isHighlighted && styles.raised]}
     >
@@ -110,8 +110,8 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   plot: {
     height: MAX_BAR_HEIGHT + spacing.xxxl,
     justifyContent: 'flex-end',
-    gap: spacing.xs,
-    paddingHorizontal: 5,
+    gap: 2,
+    paddingHorizontal: 7,
   },
   tooltipRow: { pointerEvents: 'none' },
   start: { alignItems: 'flex-start', marginRight: -2 * TOOLTIP_OVERHANG },
@@ -121,7 +121,10 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     overflow: 'hidden',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    borderRadius: spacing.sm,
+    borderRadius: BAR_RADIUS,
+    // The border separates the tooltip from a taller bar beside it.
+    borderWidth: 2,
+    borderColor: colors.surface,
     backgroundColor: colors.text,
   },
 }));

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DailyTotals, Sales } from '@api/endpoints/sales';
 import { useClock } from '@api/serverClock';
 import { ChartBar } from './ChartBar';
 import type { ChartBarProps } from './ChartBar';
+import { ChartRow } from './ChartRow';
 import { NoSalesPrompt } from './NoSalesPrompt';
 
 export interface SalesChartProps {
@@ -11,6 +12,9 @@ export interface SalesChartProps {
   selectedDate: string | null;
   onSelectDate: (date: string | null) => void;
 }
+
+/** Below this window width, a column would be narrower than a touch target. */
+const MIN_WIDTH_FOR_COLUMNS = 360;
 
 const TOOLTIP_ANCHORS: Record<number, ChartBarProps['tooltipAnchor']> = {
   0: 'start',
@@ -23,6 +27,8 @@ export function SalesChart({
   onSelectDate,
 }: SalesChartProps) {
   const { today } = useClock();
+  const hasColumns = useWindowDimensions().width >= MIN_WIDTH_FOR_COLUMNS;
+  const DayBar = hasColumns ? ChartBar : ChartRow;
   const days = sales.dailyTotals;
   const bestDay = days.reduce((best, day) =>
     day.netPence > best.netPence ? day : best,
@@ -43,9 +49,13 @@ export function SalesChart({
     return <NoSalesPrompt />;
   }
   return (
-    <View role="radiogroup" aria-label="Earnings by day" style={styles.chart}>
+    <View
+      role="radiogroup"
+      aria-label="Earnings by day"
+      style={hasColumns && styles.columns}
+    >
       {days.map((day, index) => (
-        <ChartBar
+        <DayBar
           key={day.date}
           day={day}
           ratio={day.netPence / Math.max(bestDay.netPence, 1)}
@@ -62,5 +72,5 @@ export function SalesChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -5 },
+  columns: { flexDirection: 'row', marginHorizontal: -10 },
 });
