@@ -49,11 +49,13 @@ test.describe('a week with three £5.00 orders', () => {
   }) => {
     const page = await phone.open(vendor);
     await openPayouts(page);
-    await expect(getVisibleText(page, 'Building up£13.50')).toBeVisible();
+    await expect(
+      getVisibleText(page, 'Next payout so far£13.50'),
+    ).toBeVisible();
 
     await runJobsAt(devApi, NEXT_MONDAY);
 
-    await expect(getVisibleText(page, 'Building up£0.00')).toBeVisible();
+    await expect(getVisibleText(page, 'Next payout so far£0.00')).toBeVisible();
     await expect(page.getByRole('button', { name: '7–13 Jun' })).toContainText(
       'Paid 14 Jun£13.50',
     );

@@ -28,7 +28,7 @@ test('acceptance check 1: a new vendor is pending and cannot list', async ({
   await getButton(page, 'Close').click();
   await getButton(page, 'New listing').click();
   await expect(
-    page.getByRole('heading', { name: "We're checking your kitchen" }),
+    page.getByRole('heading', { name: 'Your kitchen is in review' }),
   ).toBeVisible();
   await expect(getButton(page, /^Post/)).toBeHidden();
 });

@@ -1,3 +1,4 @@
+import { markOrdersSeen } from '../support/alerts';
 import type { TestVendor } from '../support/api';
 import { createDish, createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
@@ -30,7 +31,7 @@ async function createMenu(vendor: TestVendor) {
 test('Live mode before it is on', async ({ phone, vendor, capture }) => {
   const page = await phone.open(vendor);
   await openLiveModeScreen(page);
-  await expect(page.getByText('Post a listing first')).toBeVisible();
+  await expect(page.getByText('List a dish first')).toBeVisible();
   await capture('live-mode-empty');
 
   await createMenu(vendor);
@@ -50,6 +51,7 @@ test('Live mode while it is on', async ({
     const order = await placeOrder(platformApi, listing, { liveToken: token });
     await vendor.api.post(`/orders/${order.id}/ready`);
   }
+  await markOrdersSeen(vendor);
   const page = await phone.open(vendor);
   await openLiveModeScreen(page);
   await expect(page.getByText('3 orders from your live')).toBeVisible();
@@ -76,7 +78,7 @@ test('Live mode error', async ({ phone, vendor, capture }) => {
   await phone.failRequests('GET', '/live');
   const page = await phone.open(vendor);
   await openLiveModeScreen(page);
-  await expect(page.getByText("Couldn't load Live mode")).toBeVisible();
+  await expect(page.getByText("We couldn't load Live mode")).toBeVisible();
   await capture('live-mode-error');
 });
 

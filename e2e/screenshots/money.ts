@@ -125,7 +125,7 @@ test('statements', async ({ phone, vendor, devApi, platformApi, capture }) => {
 
   const page = await phone.open(vendor);
   await openPayouts(page);
-  await expect(page.getByText('Building up')).toBeVisible();
+  await expect(page.getByText('Next payout so far')).toBeVisible();
   await capture('payouts', { height: 1100 });
 
   for (const [name, period] of Object.entries({

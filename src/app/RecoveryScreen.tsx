@@ -32,7 +32,7 @@ export function RecoveryScreen({ onRetry, onReload }: RecoveryScreenProps) {
       <EmptyState
         art="pan"
         title={TITLE}
-        message="Your orders and listings are safe. If it keeps happening, reload everything while you're online."
+        message="Your orders and listings are safe. If it happens again, get online and reload."
       />
     </ScrollScreen>
   );

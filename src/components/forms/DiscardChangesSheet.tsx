@@ -10,7 +10,7 @@ export function DiscardChangesSheet({ guard }: DiscardChangesSheetProps) {
     <ConfirmSheet
       isVisible={guard.isConfirming}
       title="Discard your changes?"
-      message="If you leave now, what you've entered won't be saved."
+      message="What you've entered won't be saved."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       isDestructive

@@ -4,8 +4,7 @@ import Joi from 'joi';
 import { parsePrice } from '@utils/money';
 
 const MAX_EMAIL_LENGTH = 254;
-const INVALID_EMAIL_MESSAGE =
-  "That doesn't look like an email address. Check it and try again.";
+const INVALID_EMAIL_MESSAGE = "That doesn't look like an email address.";
 
 /** Trims and lower-cases the address. */
 export const emailSchema = Joi.string()

@@ -12,7 +12,7 @@ type CameraState = 'closed' | 'open' | 'denied' | 'unavailable';
 
 const CAMERA_MESSAGES: Partial<Record<CameraState, string>> = {
   denied:
-    "Nowtleft isn't allowed to use the camera. Choose from your library, or allow it in Settings.",
+    "Nowtleft isn't allowed to use the camera. Use your library, or allow it in Settings.",
   unavailable: "The camera isn't available. Choose from your library instead.",
 };
 

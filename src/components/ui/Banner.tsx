@@ -1,7 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, type Tone, useTheme } from '@app/theme';
+import {
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+  useIsCompactLayout,
+  useTheme,
+} from '@app/theme';
 
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -29,16 +36,24 @@ export function Banner({
   style,
 }: BannerProps) {
   const { foreground, background } = useTheme().tones[tone];
+  const isStacked = useIsCompactLayout() && action !== undefined;
   useAnnouncement(title ? `${title} ${message}` : message);
 
   return (
-    <View style={[styles.banner, { backgroundColor: background }, style]}>
-      {Icon && <Icon size={20} color={foreground} />}
+    <View
+      style={[
+        styles.banner,
+        !isStacked && styles.row,
+        { backgroundColor: background },
+        style,
+      ]}
+    >
+      {Icon && !isStacked && <Icon size={20} color={foreground} />}
       <Text
         role={tone === 'danger' ? 'alert' : 'status'}
         color={foreground}
         maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
-        style={styles.message}
+        style={isStacked ? styles.stackedMessage : styles.message}
       >
         {Boolean(title) && (
           <Text
@@ -50,7 +65,13 @@ export function Banner({
         {message}
       </Text>
       {action && (
-        <PressableScale onPress={action.onPress} style={styles.action}>
+        <PressableScale
+          onPress={action.onPress}
+          style={[
+            styles.action,
+            isStacked ? styles.stackedAction : styles.rowAction,
+          ]}
+        >
           <Text
             weight="bold"
             align="right"
@@ -67,18 +88,18 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.input,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1, paddingVertical: spacing.md },
+  stackedMessage: { paddingTop: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
+  rowAction: { maxWidth: '40%' },
+  stackedAction: { alignSelf: 'flex-end' },
 });

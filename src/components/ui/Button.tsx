@@ -1,11 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { makeStyles, type Theme, type ToneColors, useTheme } from '@app/theme';
+import {
+  makeStyles,
+  type Theme,
+  type ToneColors,
+  useIsCompactLayout,
+  useTheme,
+} from '@app/theme';
 
 import { Gradient } from './Gradient';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Text } from './Text';
+
+/** Keeps a two-word label on one line of a narrow phone. */
+const MAX_LABEL_FONT_SCALE = 1.7;
 
 export type ButtonVariant =
   | 'primary'
@@ -65,6 +74,7 @@ export function Button({
   const styles = useStyles();
   const { foreground, background } = getButtonColors(theme, variant);
   const isSmall = size === 'small';
+  const isCompact = useIsCompactLayout();
 
   return (
     <PressableScale
@@ -92,12 +102,15 @@ export function Button({
         />
       )}
       <View style={[styles.content, loading && styles.hidden]}>
-        {Icon && <Icon size={isSmall ? 18 : 20} color={foreground} />}
+        {Icon && !isCompact && (
+          <Icon size={isSmall ? 18 : 20} color={foreground} />
+        )}
         <Text
           variant={isSmall ? 'body' : 'h4'}
           weight="bold"
           color={foreground}
           align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={styles.label}
         >
           {label}

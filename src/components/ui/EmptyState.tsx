@@ -37,10 +37,15 @@ export function EmptyState({
       <View style={styles.summary}>
         {art && <ArtComposition art={art} sideArt={sideArt} tone={tone} />}
         {icon && <IconCircle icon={icon} tone={tone} size={88} />}
-        <Text variant="h1" align="center" style={styles.title}>
+        <Text variant={icon ? 'h2' : 'h1'} align="center" style={styles.title}>
           {title}
         </Text>
-        <Text variant="bodyLarge" tone="secondary" align="center">
+        <Text
+          variant="bodyLarge"
+          tone="secondary"
+          align="center"
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && <Button {...action} style={styles.action} />}
@@ -58,7 +63,15 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xxxl,
   },
-  summary: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.xl },
-  title: { marginTop: spacing.md },
+  summary: {
+    width: '100%',
+    maxWidth: 350,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+  },
+  title: { alignSelf: 'stretch', marginTop: spacing.md },
+  message: { alignSelf: 'stretch' },
   action: { minWidth: 210, maxWidth: '100%', marginTop: spacing.lg },
 });

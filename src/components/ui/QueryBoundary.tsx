@@ -41,7 +41,7 @@ export function QueryBoundary<Data>({
         icon={WifiOff}
         tone="warning"
         title="You're offline"
-        message="This will load by itself as soon as you're back online."
+        message="This will load when you're back online."
       />
     );
   }

@@ -159,7 +159,7 @@ const useStyles = makeStyles(({ colors, radii, sizes }) => ({
     paddingBottom: spacing.md,
   },
   footer: {
-    gap: spacing.sm,
+    gap: 10,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },

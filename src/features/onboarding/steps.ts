@@ -30,7 +30,7 @@ export const STEPS = [
   {
     name: 'photos',
     title: 'Show us your kitchen',
-    message: `Add ${MIN_PHOTO_COUNT} to ${MAX_PHOTO_COUNT} photos of where you cook and store food, and a dish or two. Only our reviewers see them.`,
+    message: `Add ${MIN_PHOTO_COUNT} to ${MAX_PHOTO_COUNT} photos of your kitchen and food. Only our reviewers see them.`,
     fieldNames: ['photos'],
   },
 ] as const;

@@ -11,14 +11,14 @@ const PLATFORM_TIPS = {
   ios: [
     {
       icon: Smartphone,
-      title: 'Keep Nowtleft open during collection',
+      title: 'Keep Nowtleft open',
       subtitle:
         "An iPhone can't alert you while it's locked or in another app.",
     },
     {
       icon: BatteryCharging,
       title: 'Leave it on a charger',
-      subtitle: "The screen stays on while you're taking orders.",
+      subtitle: 'The screen stays on while you sell.',
     },
   ],
   android: [
@@ -55,7 +55,7 @@ export function AlertTips() {
         <ListRow
           icon={Mail}
           title="We'll email as a backup"
-          subtitle="If nobody sees an order or arrival within 2 minutes."
+          subtitle="If an alert goes unseen for 2 minutes."
         />
       )}
     </ListCard>

@@ -5,6 +5,7 @@ import { createVendorStore } from '@api/vendorStore';
 import { Banner } from '@components/ui';
 import { useIsTakingOrders } from '@features/orders/hooks/useIsTakingOrders';
 import { useServices } from '@services/ServicesContext';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 const useReminderStore = createVendorStore<{ dismissedDate: string | null }>({
   name: 'keep-open-reminder',
@@ -22,8 +23,15 @@ export function KeepOpenBanner({ style }: KeepOpenBannerProps) {
   const { today } = useClock();
   const { dismissedDate } = useReminderStore();
   const isTakingOrders = useIsTakingOrders();
+  // The offer to turn on notifications gives the same advice.
+  const isOfferVisible = useNotificationPermission().status === 'undetermined';
 
-  if (platform !== 'ios' || !isTakingOrders || dismissedDate === today) {
+  if (
+    platform !== 'ios' ||
+    !isTakingOrders ||
+    isOfferVisible ||
+    dismissedDate === today
+  ) {
     return null;
   }
   return (

@@ -17,9 +17,7 @@ it('explains before it requests permission', async () => {
 
   await pressButton('Set up');
 
-  expect(
-    screen.getByText('Keep Nowtleft open during collection'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Keep Nowtleft open')).toBeOnTheScreen();
   expect(push.requestPermission).not.toHaveBeenCalled();
 });
 

@@ -40,7 +40,7 @@ export function CreateAccountScreen({
     <AuthFormScreen
       art="celebration"
       title="Welcome to Nowtleft"
-      message={`We'll create an account for ${email}. Add a password, or skip it and sign in with an emailed code each time.`}
+      message={`We'll create an account for ${email}. Add a password, or sign in with an emailed code each time.`}
       submitLabel={
         form.values.password === ''
           ? 'Create without a password'

@@ -60,13 +60,14 @@ export function WelcomeScreen({ navigation }: PublicScreenProps<'Welcome'>) {
         <View style={styles.actions}>
           <Button
             label="Create an account"
+            variant={hasSessionExpired ? 'secondary' : 'primary'}
             onPress={() =>
               navigation.navigate('EmailEntry', { purpose: 'signUp' })
             }
           />
           <Button
             label="Sign in"
-            variant="secondary"
+            variant={hasSessionExpired ? 'primary' : 'secondary'}
             onPress={() => navigation.navigate('SignIn')}
           />
         </View>
@@ -94,7 +95,7 @@ const useStyles = makeStyles(({ colors, radii }) => ({
   introduction: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   headline: { fontSize: 32, lineHeight: 36, letterSpacing: -0.8 },
   actions: {
-    gap: spacing.sm,
+    gap: 10,
     paddingTop: spacing.xl,
     paddingHorizontal: spacing.gutter,
   },

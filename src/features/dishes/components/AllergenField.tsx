@@ -30,7 +30,7 @@ export function AllergenField({ value, error, onChange }: AllergenFieldProps) {
       <ListCard>
         <Checkbox
           label="None of these allergens"
-          subtitle="By law, customers must be told before they buy."
+          subtitle="By law, customers must be told."
           checked={value?.length === 0}
           onChange={isChecked => onChange(isChecked ? [] : null)}
         />

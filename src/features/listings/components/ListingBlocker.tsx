@@ -25,13 +25,13 @@ const MISSING_STEPS: Record<Vendor['verificationStatus'], MissingStep> = {
   pending: {
     art: 'hourglass',
     tone: 'warning',
-    title: "We're checking your kitchen",
+    title: 'Your kitchen is in review',
     message: "You can post once it's approved, usually within one working day.",
     buttonLabel: 'See your application',
     routeName: 'VerificationStatus',
   },
   rejected: {
-    art: 'camera',
+    art: 'chat',
     tone: 'danger',
     title: 'Your details need a change',
     message:

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Listing } from '@api/endpoints/listings';
+import { spacing } from '@app/theme';
 import {
   Badge,
   Button,
@@ -80,12 +81,14 @@ export function ListingCard({
             aria-label="Change price"
             variant="outline"
             size="small"
+            style={styles.action}
             onPress={() => onReprice(listing)}
           />
           <Button
             label="End early"
             variant="outline"
             size="small"
+            style={styles.action}
             onPress={() => onEnd(listing)}
           />
         </Row>
@@ -96,5 +99,7 @@ export function ListingCard({
 
 const styles = StyleSheet.create({
   progress: { flexGrow: 1, minWidth: 80 },
-  actions: { flexShrink: 1 },
+  actions: { flexGrow: 1, flexShrink: 1 },
+  // The small padding keeps both buttons beside the stepper at 360 wide.
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

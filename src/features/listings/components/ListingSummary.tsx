@@ -44,7 +44,8 @@ export function ListingSummary({
               </Text>
             </>
           )}
-          {` · ${detail}`}
+          {isCompact ? '\n' : ' · '}
+          {detail}
         </Text>
       </View>
       {trailing}

@@ -39,7 +39,7 @@ export function ListingsScreen() {
                 art="main"
                 sideArt={['sushi', 'pastry']}
                 title="Nothing listed today"
-                message="Got meals left? Post them and nearby customers see them straight away."
+                message="Got meals left? Nearby customers see them as soon as you post."
                 action={{
                   label: 'List a dish',
                   icon: Plus,

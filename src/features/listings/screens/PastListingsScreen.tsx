@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import type { Listing } from '@api/endpoints/listings';
 import { getServerNow } from '@api/serverClock';
+import type { PrivateScreenProps } from '@app/navigation/routes';
 import { spacing } from '@app/theme';
 import {
   AppBar,
@@ -43,7 +45,9 @@ function PastListingRow({ listing, previousListing }: PastListingRowProps) {
   );
 }
 
-export function PastListingsScreen() {
+export function PastListingsScreen({
+  navigation,
+}: PrivateScreenProps<'PastListings'>) {
   const query = usePastListings();
 
   return (
@@ -59,6 +63,11 @@ export function PastListingsScreen() {
               art="hourglass"
               title="No past listings yet"
               message="What you post today shows here from tomorrow, ready to list again."
+              action={{
+                label: 'List a dish',
+                icon: Plus,
+                onPress: () => navigation.navigate('NewListing'),
+              }}
             />
           ) : (
             <FlashList

@@ -24,9 +24,9 @@ export function LiveSetup({ listings }: { listings: Listing[] }) {
           sideArt={['main', 'pastry']}
           tone="live"
           title="Sell from your live stream"
-          message="Post a listing first. Then turn on Live mode for a link and QR code that your viewers can order from."
+          message="List a dish first. Then go live for a link and QR code that your viewers can order from."
           action={{
-            label: 'Post a listing',
+            label: 'List a dish',
             icon: Plus,
             onPress: () => navigation.navigate('NewListing'),
           }}
@@ -64,7 +64,7 @@ export function LiveSetup({ listings }: { listings: Listing[] }) {
           icon={QrCode}
           tone="live"
           title="Sell from your live stream"
-          subtitle="Get a link and QR code to show your viewers."
+          subtitle="Show your viewers a link or QR code."
         />
         <ListRow
           icon={Bell}

@@ -58,7 +58,7 @@ describe('while Live mode is off', () => {
   ])('offers to post a listing when there is %s', async (_, listings) => {
     const { onNavigate } = await renderScreen({ listings });
 
-    await pressControl('button', 'Post a listing');
+    await pressControl('button', 'List a dish');
 
     expect(onNavigate).toHaveBeenCalledWith('NewListing', undefined);
   });

@@ -21,7 +21,7 @@ export function LiveModeScreen() {
       <LiveModeFrame>
         <QueryBoundary<unknown>
           query={session === undefined ? sessionQuery : listingsQuery}
-          errorTitle="Couldn't load Live mode"
+          errorTitle="We couldn't load Live mode"
         >
           {() => null}
         </QueryBoundary>

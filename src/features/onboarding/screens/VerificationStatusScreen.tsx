@@ -53,7 +53,7 @@ function getSummary({ verificationStatus, payoutStatus }: Vendor): Summary {
         title: "You're approved",
         message:
           payoutStatus === 'active'
-            ? "You're all set. Next time there's food left, list it."
+            ? "You're all set. Next time there's food left, you can list it in three taps."
             : 'Set up payouts so we can pay you every week. Then you can post.',
       };
   }

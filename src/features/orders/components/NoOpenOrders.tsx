@@ -21,10 +21,10 @@ function useContent(hasEndedOrders: boolean): Content {
     const isInReview = verificationStatus === 'pending';
     return {
       art: isInReview ? 'hourglass' : 'pan',
-      title: isInReview ? "We're checking your kitchen" : 'Nearly there',
+      title: isInReview ? 'Your kitchen is in review' : 'Nearly there',
       message: isInReview
         ? 'That usually takes one working day. Your orders will appear here.'
-        : 'Finish setting up, and your orders will appear here.',
+        : 'Finish setting up and you can start selling. Your orders will appear here.',
       action: { label: "See what's left to do", onPress: openNewListing },
     };
   }

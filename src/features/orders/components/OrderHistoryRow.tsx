@@ -7,7 +7,7 @@ export function OrderHistoryRow() {
 
   return (
     <ListRow
-      title="Order history"
+      title="Earlier orders"
       icon={History}
       onPress={() => navigation.navigate('OrderHistory')}
     />

@@ -31,7 +31,7 @@ export function OrderHistoryScreen({
   );
 
   return (
-    <Screen header={<AppBar title="Order history" />}>
+    <Screen header={<AppBar title="Earlier orders" />}>
       <QueryBoundary
         query={query}
         skeleton={<SkeletonList count={6} style={listContentStyle} />}
@@ -43,7 +43,7 @@ export function OrderHistoryScreen({
               art="hourglass"
               style={listContentStyle}
               title="No earlier orders"
-              message="Finished orders move here at the end of each day."
+              message="Each day's finished orders move here at midnight, so you can look them up."
               action={{
                 label: 'Go back',
                 variant: 'secondary',

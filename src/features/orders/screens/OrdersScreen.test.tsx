@@ -269,7 +269,7 @@ describe('with no orders', () => {
 
     await renderOrders([], { vendor });
 
-    expect(screen.getByText("We're checking your kitchen")).toBeOnTheScreen();
+    expect(screen.getByText('Your kitchen is in review')).toBeOnTheScreen();
   });
 });
 

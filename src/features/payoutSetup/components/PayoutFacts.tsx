@@ -10,7 +10,7 @@ export function PayoutFacts() {
       <ListRow
         icon={Landmark}
         title="A UK bank account"
-        subtitle="Have your sort code and account number to hand"
+        subtitle="Your sort code and account number"
       />
       <ListRow
         icon={CalendarCheck}
@@ -19,8 +19,8 @@ export function PayoutFacts() {
       />
       <ListRow
         icon={ShieldCheck}
-        title="Kept safe"
-        subtitle="Our payout partner holds your details. We never see them"
+        title="Your details are safe"
+        subtitle="Only our payout partner sees them"
       />
     </ListCard>
   );

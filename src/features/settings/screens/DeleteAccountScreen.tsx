@@ -71,7 +71,7 @@ export function DeleteAccountScreen() {
             {blockers.length === 0 ? (
               <PageIntroduction
                 title="Sorry to see you go"
-                message="Just taking a break? There's nothing to cancel and nothing to pay, so you can simply stop listing."
+                message="Just taking a break? Simply stop listing. There's nothing to cancel and nothing to pay."
               />
             ) : (
               <>
@@ -118,7 +118,7 @@ export function DeleteAccountScreen() {
       <ReauthenticationSheet
         isVisible={isSheetVisible}
         title="Delete your account?"
-        message="This can't be undone, and it signs out every phone."
+        message="This can't be undone. Every phone that uses this account will be signed out."
         confirmLabel="Delete for good"
         isDestructive
         onConfirm={deleteAccount}

@@ -39,7 +39,11 @@ function BalanceCard({ balance }: { balance: Balance }) {
     <Gradient name="header" style={styles.card}>
       <Row>
         <View style={styles.amount}>
-          <HeadlineAmount label="Building up" pence={upcomingPence} isOnBrand />
+          <HeadlineAmount
+            label="Next payout so far"
+            pence={upcomingPence}
+            isOnBrand
+          />
         </View>
         {!isCompact && <FoodArt name="banknotes" size={56} />}
       </Row>
