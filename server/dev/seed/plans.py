@@ -37,6 +37,7 @@ LATE_BUS_CHAT = (
     (SenderRole.CUSTOMER, "Hi, my bus is running late. Can you hold it for me?"),
     (SenderRole.VENDOR, "No problem, we'll keep it for you."),
     (SenderRole.CUSTOMER, "Thank you! Which door should I use?"),
+    (SenderRole.VENDOR, "The side door, by the market entrance."),
 )
 
 BUSY_DAY = [

@@ -7,7 +7,7 @@ from nowtleft.listings.tasks import end_expired_listings
 from nowtleft.orders.tasks import mark_no_shows
 from nowtleft.payouts.provider import PayoutOutcome
 
-LATEST_PAYOUT_OUTCOMES = [(PayoutOutcome.FAILED, PayoutOutcome.PENDING), ()]
+LATEST_PAYOUT_OUTCOMES = [(), (PayoutOutcome.FAILED, PayoutOutcome.PENDING)]
 """One entry for each of the first kitchens, which are the ones that get a history."""
 
 

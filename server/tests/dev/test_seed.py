@@ -15,8 +15,12 @@ def remove_stand_in_payouts():
     get_redis().delete(get_redis_key(state.payouts.name))
 
 
+def get_items(email, path):
+    return create_vendor_client(find_vendor_by_email(email)).get(path).json["items"]
+
+
 def get_leeds_items(path):
-    return create_vendor_client(find_vendor_by_email("leeds@example.com")).get(path).json["items"]
+    return get_items("leeds@example.com", path)
 
 
 def count_rows():
@@ -73,6 +77,7 @@ def test_seeded_statements_have_every_status_and_match_the_sales_on_a_monday(clo
 
     seed_sample_data()
 
-    statements, weeks = get_leeds_items("/statements"), get_leeds_items("/sales/weeks")
+    statements = get_items("hull@example.com", "/statements")
+    weeks = get_items("hull@example.com", "/sales/weeks")
     assert [item["status"] for item in statements] == ["pending", "failed", *["paid"] * 4]
     assert [item["netPence"] for item in statements] == [week["netPence"] for week in weeks]
