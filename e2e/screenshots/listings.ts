@@ -1,3 +1,4 @@
+import { markOrdersSeen } from '../support/alerts';
 import { createDish, createListing } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import {
@@ -37,6 +38,7 @@ test('listings', async ({ vendor, devApi, platformApi, phone, capture }) => {
       });
     }
   }
+  await markOrdersSeen(vendor);
   const page = await phone.open(vendor);
   await openListings(page);
   await expect(page.getByText('Same as yesterday?')).toBeVisible();
@@ -143,6 +145,26 @@ test('new listing', async ({ vendor, devApi, phone, capture }) => {
   await capture('new-listing-window-error-offline');
 });
 
+test('posting', async ({ vendor, phone, capture }) => {
+  await createListing(vendor);
+  const releaseRequests = await phone.holdRequests('POST', '/listings');
+  const page = await phone.open(vendor);
+  await startListing(page, 'Katsu curry');
+  await expect(page.getByText('Already live.')).toBeVisible();
+  await capture('new-listing-already-live');
+
+  await getButton(page, 'Increase portions').click();
+  await getButton(page, 'Close').click();
+  await capture('new-listing-discard');
+  await getButton(page, 'Keep editing').click();
+
+  await getButton(page, 'Post 6 portions').click();
+  await capture('new-listing-posting');
+  await releaseRequests();
+  await expect(getListingCard(page, 'Katsu curry')).toHaveCount(2);
+  await capture('listings-posted');
+});
+
 test('end of day', async ({ vendor, devApi, phone, capture }) => {
   await createDish(vendor, { name: LONG_NAME, menuPricePence: 50_000 });
   await devApi.setClock('2027-06-09T23:50:00+01:00');
@@ -153,14 +175,17 @@ test('end of day', async ({ vendor, devApi, phone, capture }) => {
 
 for (const [name, status] of Object.entries({
   payout: { payoutStatus: 'incomplete' },
+  unsubmitted: { verificationStatus: 'unsubmitted', payoutStatus: 'none' },
   pending: { verificationStatus: 'pending', payoutStatus: 'none' },
+  rejected: { verificationStatus: 'rejected', payoutStatus: 'none' },
 })) {
   test(`blocked by ${name}`, async ({ devApi, phone, capture }) => {
     const page = await phone.open(await devApi.createVendor(status));
-    if (name === 'pending') {
+    if (name !== 'payout') {
       await getButton(page, 'Close').click();
     }
     await getButton(page, 'New listing').click();
+    await expect(page.getByText('Payout setup').last()).toBeVisible();
     await capture(`new-listing-blocked-${name}`);
   });
 }

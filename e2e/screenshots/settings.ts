@@ -1,4 +1,5 @@
 import { openSettings, rejectReview } from '../support/accounts';
+import { markOrdersSeen } from '../support/alerts';
 import { createListing, placeOrder } from '../support/factories';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/listings';
@@ -100,6 +101,7 @@ test('blocked deletion', async ({ phone, vendor, platformApi, capture }) => {
   await vendor.api.post(`/orders/${openOrder.id}/ready`);
   await vendor.api.post(`/orders/${id}/ready`);
   await vendor.api.post(`/orders/${id}/collected`, { pickupCode });
+  await markOrdersSeen(vendor);
   const page = await phone.open(vendor);
   await openSettings(page, 'Account', 'Delete account');
   await page.getByText('Not just yet').waitFor();
