@@ -47,6 +47,8 @@ class Listing(Model):
     description: Mapped[str] = mapped_column(default="")
     status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.LIVE)
     live_mode_featured: Mapped[bool] = mapped_column(default=False)
+    has_run_out: Mapped[bool] = mapped_column(server_default=text("false"))
+    """The vendor cancelled an order for lack of food, so available_count is not waste."""
     idempotency_key: Mapped[str | None]
     batch_index: Mapped[int] = mapped_column(default=0)
     version: Mapped[int] = mapped_column(default=1)

@@ -26,6 +26,7 @@ def reserve_stock(listing: Listing, quantity: int) -> None:
 def release_stock(listing: Listing, quantity: int, *, should_end_listing: bool) -> None:
     """Publish one change, so that customers never see portions of a listing that is ending."""
     listing.sold_count -= quantity
+    listing.has_run_out |= should_end_listing
     if should_end_listing and listing.status != ListingStatus.ENDED:
         end_listing(listing)
     else:

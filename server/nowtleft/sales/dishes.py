@@ -43,6 +43,7 @@ def list_dish_sales(vendor_id: UUID, start_date: date, end_date: date) -> list[D
             Listing.window_end < end,
             or_(Listing.status == ListingStatus.ENDED, Listing.window_end <= get_now()),
             Listing.sold_count < Listing.quantity,
+            ~Listing.has_run_out,
         )
         .group_by(Listing.dish_id)
         .subquery()

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories import create_dish, create_listing
+from tests.order_actions import place_order
 from tests.trading import sell_order
 
 
@@ -21,6 +22,17 @@ def test_portions_are_unsold_once_the_window_ends(vendor_client, listing, clock)
     clock.advance(hours=1)
 
     assert get_dish_counts(vendor_client) == [("Katsu curry", 2, 3)]
+
+
+def test_listing_that_ran_out_has_no_unsold_portions(vendor_client, listing):
+    sell_order(vendor_client, listing)
+    order = place_order(listing)
+
+    vendor_client.post(
+        f"/orders/{order['id']}/cancel", json={"reason": "Ran out", "endListing": True}
+    )
+
+    assert get_dish_counts(vendor_client) == [("Katsu curry", 1, 0)]
 
 
 def test_dish_without_sales_follows_the_best_seller(vendor, vendor_client, listing, clock):
