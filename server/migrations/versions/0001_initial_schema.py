@@ -23,9 +23,7 @@ def upgrade() -> None:
         "outgoing_emails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
-        sa.Column("subject", sa.Text(), nullable=False),
-        sa.Column("text_body", sa.Text(), nullable=False),
-        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("encrypted_content", sa.LargeBinary(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column(
             "next_attempt_at",
@@ -386,6 +384,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("live_mode_featured", sa.Boolean(), nullable=False),
+        sa.Column("has_run_out", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("batch_index", sa.Integer(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),

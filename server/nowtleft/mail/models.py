@@ -12,9 +12,7 @@ class OutgoingEmail(Model):
     __tablename__ = "outgoing_emails"
 
     recipient: Mapped[str]
-    subject: Mapped[str]
-    text_body: Mapped[str]
-    html_body: Mapped[str]
+    encrypted_content: Mapped[bytes]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now())
     expires_at: Mapped[datetime]

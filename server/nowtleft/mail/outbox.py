@@ -13,6 +13,7 @@ from sqlalchemy import delete, func, select
 
 from nowtleft.database import db, transaction
 from nowtleft.jobs import enqueue_task, periodic_job
+from nowtleft.mail.encryption import decrypt_content, encrypt_content
 from nowtleft.mail.models import OutgoingEmail
 from nowtleft.services import get_services
 
@@ -42,9 +43,11 @@ class Email:
 def queue_email(recipient: str, email: Email, lifetime: timedelta = DEFAULT_EMAIL_LIFETIME) -> None:
     outgoing_email = OutgoingEmail(
         recipient=recipient,
-        subject=" ".join(email.subject.split()),
-        text_body=render_template("mail/email.txt", email=email),
-        html_body=render_template("mail/email.html", email=email),
+        encrypted_content=encrypt_content(
+            subject=" ".join(email.subject.split()),
+            text_body=render_template("mail/email.txt", email=email),
+            html_body=render_template("mail/email.html", email=email),
+        ),
         expires_at=datetime.now(UTC) + lifetime,
     )
     db.session.add(outgoing_email)
@@ -65,9 +68,9 @@ def deliver_email(email_id: str) -> None:
 
 
 def attempt_delivery(email: OutgoingEmail) -> None:
-    message = Message(email.subject, [email.recipient], email.text_body, email.html_body)
     try:
-        get_services().send_mail(message)
+        subject, text_body, html_body = decrypt_content(email.encrypted_content)
+        get_services().send_mail(Message(subject, [email.recipient], text_body, html_body))
     except Exception as error:
         # An SMTP error's text can contain the recipient, so only its type is logged.
         logger.warning("delivery of email_id=%s failed with %s", email.id, type(error).__name__)

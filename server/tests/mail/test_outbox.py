@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import func, update
+from sqlalchemy import func, select, update
 
 from nowtleft.database import db, transaction
 from nowtleft.mail.models import OutgoingEmail
@@ -42,3 +42,11 @@ def test_expired_email_is_not_sent(mailer):
     retry_due_emails()
 
     assert mailer.messages == []
+
+
+def test_queued_content_is_not_readable_in_the_database(mailer):
+    queue_during_outage(mailer)
+
+    row = db.session.execute(select(OutgoingEmail.__table__)).one()
+
+    assert "New order" not in str(row)
