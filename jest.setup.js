@@ -1,11 +1,13 @@
 /* eslint-env jest */
-require('react-native-reanimated').setUpTests();
-require('@shopify/flash-list/jestSetup');
 
 // Animations then end synchronously, rather than rendering frames outside `act`.
+// Animated reads this when it is loaded, which Reanimated's set-up causes.
 Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
   value: true,
 });
+
+require('react-native-reanimated').setUpTests();
+require('@shopify/flash-list/jestSetup');
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
