@@ -1,6 +1,10 @@
 import { afterEach } from '@jest/globals';
-import { focusManager, timeoutManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native';
+import {
+  focusManager,
+  notifyManager,
+  timeoutManager,
+} from '@tanstack/react-query';
+import { act, cleanup } from '@testing-library/react-native';
 import { httpClient } from '@api/client';
 import { useConnectionStore } from '@api/connectionStatus';
 import type { Clock } from '@api/endpoints/clock';
@@ -34,6 +38,8 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: timer => clearInterval(timer),
 });
+// Queries notify their components from a timer, which can fire between a test's steps.
+notifyManager.setNotifyFunction(notify => act(notify));
 queryClient.setDefaultOptions({
   ...queryClient.getDefaultOptions(),
   queries: {
