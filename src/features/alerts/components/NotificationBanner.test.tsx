@@ -47,6 +47,6 @@ it('reads the permission again on returning to the foreground', async () => {
   await act(async () => focusManager.setFocused(true));
 
   await waitFor(() =>
-    expect(screen.queryByText('Notifications are off.')).toBeNull(),
+    expect(screen.queryByText('Notifications are off.')).not.toBeOnTheScreen(),
   );
 });

@@ -36,6 +36,8 @@ it('withdraws a pending change', async () => {
   await pressButton('Yes, withdraw it');
 
   await waitFor(() =>
-    expect(screen.queryByText("We're reviewing your change")).toBeNull(),
+    expect(
+      screen.queryByText("We're reviewing your change"),
+    ).not.toBeOnTheScreen(),
   );
 });
