@@ -6,7 +6,7 @@ import type {
 } from '@services/types';
 
 /** The state of the emulated device. */
-export interface StandInSettings extends AppConfig {
+export interface StandInSettings extends Omit<AppConfig, 'apiSchemaHash'> {
   hasMap: boolean;
   /** When false, the camera view reports an error instead of a picture. */
   hasCamera: boolean;
