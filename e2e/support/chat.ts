@@ -31,7 +31,9 @@ export async function fetchMessageBodies(
 }
 
 export function openChat(page: Page, order: TestOrder): Promise<void> {
-  return getOrderCard(page, order).getByRole('button', { name: 'Chat' }).click();
+  return getOrderCard(page, order)
+    .getByRole('button', { name: 'Chat' })
+    .click();
 }
 
 export function getComposer(page: Page): Locator {

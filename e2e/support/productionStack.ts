@@ -48,10 +48,7 @@ export class ProductionStack extends Stack {
   }
 
   async startProductionApi(): Promise<void> {
-    this.apiProcess = await this.startApi(
-      this.apiModuleName,
-      this.apiUrl,
-    );
+    this.apiProcess = await this.startApi(this.apiModuleName, this.apiUrl);
   }
 
   startWorker(): void {
