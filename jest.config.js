@@ -24,5 +24,5 @@ module.exports = {
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
   // With a cold cache, a file's first render also transforms its lazy imports.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

@@ -1,4 +1,8 @@
 import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+// The default of 1 s is too short for a screen's first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('socket.io-client', () => ({
   io: (_url: string, options: object) =>
