@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { Camera, CameraViewProps, LocalPhoto } from '@services/types';
 
 import { encodePhoto } from './photos';
+import { push } from './push';
 import { requestPermission, settings } from './state';
 
 const WIDTH = 720;
@@ -75,5 +76,6 @@ function CameraView({ ref, style, onError }: CameraViewProps) {
 
 export const camera: Camera = {
   requestPermission: () => requestPermission('cameraPermission'),
+  openSettings: push.openSettings,
   CameraView,
 };

@@ -104,6 +104,7 @@ export interface CameraViewProps {
 
 export interface Camera {
   requestPermission(): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
   CameraView: ComponentType<CameraViewProps>;
 }
 

@@ -92,6 +92,7 @@ export function createFakeServices(
     },
     camera: {
       requestPermission: jest.fn(async () => 'denied' as const),
+      openSettings: createAsyncMock(),
       CameraView: () => <View testID="camera-view" />,
     },
     sharing: {

@@ -28,7 +28,11 @@ async function openCamera({
 }) {
   const handlers = { onAdd: jest.fn(), onClose: jest.fn() };
   const services = createFakeServices({
-    camera: { requestPermission: async () => permission, CameraView },
+    camera: {
+      requestPermission: async () => permission,
+      openSettings: jest.fn(),
+      CameraView,
+    },
   });
   await renderWithProviders(
     <PhotoSheet
@@ -63,6 +67,14 @@ it('opens the library when the camera is denied', async () => {
   const { services } = await openCamera({ permission: 'denied' });
 
   expect(services.photos.pickFromLibrary).toHaveBeenCalledWith(3);
+});
+
+it('links to the system settings when the camera is denied', async () => {
+  const { services } = await openCamera({ permission: 'denied' });
+
+  await pressButton('Settings');
+
+  expect(services.camera.openSettings).toHaveBeenCalledTimes(1);
 });
 
 it('offers the library when the camera fails', async () => {

@@ -142,7 +142,17 @@ export function PhotoSheet({
           onError={handleCameraError}
         />
       )}
-      {cameraMessage && <Banner icon={CameraOff} message={cameraMessage} />}
+      {cameraMessage && (
+        <Banner
+          icon={CameraOff}
+          message={cameraMessage}
+          action={
+            cameraState === 'denied'
+              ? { label: 'Settings', onPress: camera.openSettings }
+              : undefined
+          }
+        />
+      )}
     </Sheet>
   );
 }

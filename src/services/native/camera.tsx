@@ -1,4 +1,5 @@
 import { type ReactElement, useImperativeHandle } from 'react';
+import { Linking } from 'react-native';
 import {
   Camera as CameraPreview,
   CommonResolutions,
@@ -56,4 +57,8 @@ async function requestPermission(): Promise<PermissionStatus> {
   return isGranted ? 'granted' : 'denied';
 }
 
-export const camera: Camera = { requestPermission, CameraView };
+export const camera: Camera = {
+  requestPermission,
+  openSettings: () => Linking.openSettings(),
+  CameraView,
+};
