@@ -93,7 +93,7 @@ test('the installed wheel runs the core job, and a backup restores it', async ({
       `python -m zipfile -l ${installation.wheelPath}`,
     );
     const topDirectories = new Set(listing.match(/^[a-z_]+(?=\/)/gm));
-    expect(topDirectories).toEqual(new Set(['migrations', 'nowtleft']));
+    expect(topDirectories).toEqual(new Set(['nowtleft']));
   });
 
   const platformApi =

@@ -22,7 +22,7 @@ from sqlalchemy.pool import ConnectionPoolEntry
 
 from nowtleft.config import Config
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 SESSION_OPTIONS = (
     "-c timezone=UTC -c statement_timeout=15s -c lock_timeout=10s "
