@@ -55,7 +55,7 @@ class PlatformMessageRequestSchema(BaseMessageRequestSchema):
 
 
 class ReadRequestSchema(RequestSchema):
-    up_to_sequence = BoundedInteger(0, MAXIMUM_SEQUENCE)
+    up_to_sequence = BoundedInteger(0, MAXIMUM_SEQUENCE, allow_none=True)
 
 
 class ChatReadSchema(ReadRequestSchema):

@@ -1,7 +1,8 @@
 from decimal import ROUND_HALF_UP, Decimal
+from typing import Any
 
 from flask_smorest.fields import Upload
-from marshmallow import fields, validate
+from marshmallow import fields, post_load, validate
 
 from nowtleft.api.fields import BoundedInteger, Text
 from nowtleft.api.pagination import PageSchema
@@ -15,13 +16,15 @@ MAXIMUM_MENU_PRICE_PENCE = 50_000
 
 class Description(Text):
     def __init__(self) -> None:
-        super().__init__(min_length=0, max_length=MAXIMUM_DESCRIPTION_LENGTH, is_multiline=True)
+        super().__init__(
+            min_length=0, max_length=MAXIMUM_DESCRIPTION_LENGTH, is_multiline=True, allow_none=True
+        )
 
 
 class DishRequestSchema(RequestSchema):
     name = Text(min_length=2, max_length=60, required=True)
     category = fields.Enum(Category, by_value=True, required=True)
-    dietary_tags = fields.List(fields.Enum(DietaryTag, by_value=True))
+    dietary_tags = fields.List(fields.Enum(DietaryTag, by_value=True), allow_none=True)
     allergens = fields.List(
         fields.Enum(Allergen, by_value=True),
         required=True,
@@ -48,6 +51,15 @@ class DishRequestSchema(RequestSchema):
             "maximum": 50,
         },
     )
+
+    @post_load
+    def omit_null_values(self, body: dict[str, Any], **_: Any) -> dict[str, Any]:
+        """Keep only a null co2PerPortionKg, which restores the category's estimate."""
+        return {
+            name: value
+            for name, value in body.items()
+            if value is not None or name == "custom_co2_per_portion_kg"
+        }
 
 
 class DishUpdateRequestSchema(DishRequestSchema):

@@ -22,16 +22,18 @@ class ListingDraftSchema(RequestSchema):
     dish_id = fields.UUID(required=True)
     quantity = Quantity(required=True)
     price_pence = fields.Integer(
-        strict=True, metadata={"description": "20% to 70% of the menu price. Defaults to 50%."}
+        strict=True,
+        allow_none=True,
+        metadata={"description": "20% to 70% of the menu price. Defaults to 50%."},
     )
-    window_start = Timestamp(metadata={"description": "Defaults to now."})
+    window_start = Timestamp(allow_none=True, metadata={"description": "Defaults to now."})
     window_end = Timestamp(required=True)
     fulfilment = fields.Enum(ListingFulfilment, by_value=True, required=True)
     description = Description()
 
 
 class ListingRequestSchema(ListingDraftSchema):
-    client_id = IdempotencyKey()
+    client_id = IdempotencyKey(allow_none=True)
 
 
 class ListingBatchRequestSchema(RequestSchema):
@@ -40,22 +42,23 @@ class ListingBatchRequestSchema(RequestSchema):
         required=True,
         validate=validate.Length(1, MAXIMUM_BATCH_SIZE, error="Post {min} to {max} at a time."),
     )
-    client_id = IdempotencyKey()
+    client_id = IdempotencyKey(allow_none=True)
 
 
 class ListingUpdateRequestSchema(RequestSchema):
-    quantity = Quantity()
+    quantity = Quantity(allow_none=True)
     quantity_change = BoundedInteger(
         -MAXIMUM_QUANTITY,
         MAXIMUM_QUANTITY,
+        allow_none=True,
         metadata={"description": "Added to the current quantity, so concurrent edits all count."},
     )
-    price_pence = fields.Integer(strict=True)
+    price_pence = fields.Integer(strict=True, allow_none=True)
     description = Description()
 
     @validates_schema
     def validate_single_quantity_field(self, body: dict[str, Any], **_: Any) -> None:
-        if "quantity" in body and "quantity_change" in body:
+        if body.get("quantity") is not None and body.get("quantity_change") is not None:
             raise ValidationError("Send quantity or quantityChange, not both.", "quantityChange")
 
 

@@ -125,7 +125,7 @@ class CollectedRequestSchema(ReadyRequestSchema):
 
 class CancelRequestSchema(RequestSchema):
     reason = Text(max_length=200, required=True)
-    should_end_listing = fields.Boolean(data_key="endListing")
+    should_end_listing = fields.Boolean(data_key="endListing", allow_none=True)
 
 
 class SeenOrderSchema(RequestSchema):

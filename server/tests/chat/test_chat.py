@@ -114,6 +114,14 @@ def test_vendor_reads_incoming_messages_up_to_a_sequence(
     assert get_order(vendor_client, order)["unreadMessageCount"] == 1
 
 
+def test_null_sequence_reads_every_incoming_message(platform_client, vendor_client, order):
+    post_message(platform_client, order)
+
+    vendor_client.post(f"/orders/{order['id']}/messages/read", json={"upToSequence": None})
+
+    assert get_read_flags(vendor_client, order) == [True]
+
+
 def test_platform_gets_one_receipt_for_a_repeated_read(
     platform_client, vendor_client, platform_socket, order
 ):

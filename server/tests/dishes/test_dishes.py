@@ -23,6 +23,12 @@ def test_create_dish_returns_the_dish(vendor_client):
     assert response.json.items() >= DISH.items()
 
 
+def test_null_optional_fields_take_their_defaults(vendor_client):
+    dish = post_dish(vendor_client, dietaryTags=None, defaultDescription=None).json
+
+    assert (dish["dietaryTags"], dish["defaultDescription"]) == ([], "")
+
+
 def test_pending_vendor_can_add_a_dish():
     client = create_vendor_client(create_vendor(verification_status="pending"))
 
@@ -114,10 +120,13 @@ def test_edit_that_contradicts_the_stored_allergens_changes_nothing(vendor, vend
     assert vendor_client.get(url).json["name"] == "Katsu curry"
 
 
-def test_edit_keeps_omitted_fields(vendor_client):
-    dish = post_dish(vendor_client, co2PerPortionKg=0.45).json
+@pytest.mark.parametrize(
+    "body", [{}, {"dietaryTags": None, "defaultDescription": None}], ids=["omitted", "null"]
+)
+def test_edit_keeps_fields_without_a_value(vendor_client, body):
+    dish = post_dish(vendor_client, co2PerPortionKg=0.45, defaultDescription="With bread").json
 
-    response = vendor_client.patch(f"/dishes/{dish['id']}", json={"name": "Pea soup"})
+    response = vendor_client.patch(f"/dishes/{dish['id']}", json=body | {"name": "Pea soup"})
 
     assert response.json == dish | {"name": "Pea soup", "version": 2}
 

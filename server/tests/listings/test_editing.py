@@ -24,6 +24,15 @@ def test_edit_is_published_with_the_next_version(vendor_client, vendor_socket, l
     assert vendor_socket.get_payloads("listing:update") == [response.json]
 
 
+def test_null_fields_keep_their_values(vendor, vendor_client):
+    listing = create_listing(vendor, description="Hot")
+    body = {"quantity": None, "quantityChange": None, "pricePence": None, "description": None}
+
+    response = patch_listing(vendor_client, listing, **body)
+
+    assert response.json.items() >= {"quantity": 5, "pricePence": 450, "description": "Hot"}.items()
+
+
 @pytest.mark.parametrize("body", [{"quantity": 3}, {"quantityChange": -2}])
 def test_quantity_below_sold_count_is_refused(vendor_client, listing, body):
     response = patch_listing(vendor_client, listing, **body)

@@ -22,8 +22,13 @@ def count_listings(client):
     return len(client.get("/listings").json["items"])
 
 
-def test_omitted_fields_take_their_defaults(vendor_client, dish):
-    response = post_listing(vendor_client, dish)
+@pytest.mark.parametrize(
+    "overrides",
+    [{}, {"pricePence": None, "windowStart": None, "description": None, "clientId": None}],
+    ids=["omitted", "null"],
+)
+def test_optional_fields_take_their_defaults(vendor_client, dish, overrides):
+    response = post_listing(vendor_client, dish, **overrides)
 
     assert response.status_code == 201
     expected = {
@@ -210,6 +215,14 @@ def test_batch_posts_every_draft_in_order(vendor_client, dish):
     assert [listing["quantity"] for listing in response.json["items"]] == [2, 4]
 
 
+def test_batch_takes_null_as_omitted(vendor_client, dish):
+    body = {"items": [create_draft(dish, pricePence=None)], "clientId": None}
+
+    response = vendor_client.post("/listings/batch", json=body)
+
+    assert [listing["pricePence"] for listing in response.json["items"]] == [450]
+
+
 def test_batch_reports_each_invalid_draft_and_posts_none(vendor_client, vendor_socket, dish):
     other_dish = create_dish(create_vendor())
     items = [create_draft(dish), create_draft(dish, pricePence=1), create_draft(other_dish)]
@@ -229,6 +242,6 @@ def test_batch_retry_returns_the_first_listings(vendor_client, dish):
 
 
 def test_empty_batch_is_refused(vendor_client):
-    assert list(vendor_client.post("/listings/batch", json={"items": []}).json["fields"]) == [
-        "items"
-    ]
+    response = vendor_client.post("/listings/batch", json={"items": []})
+
+    assert list(response.json["fields"]) == ["items"]

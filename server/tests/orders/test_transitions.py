@@ -157,6 +157,12 @@ def test_end_listing_never_offers_the_restored_portion(
     assert (event["status"], event["soldCount"]) == ("ended", 0)
 
 
+def test_null_end_listing_leaves_the_listing_live(vendor_client, order, listing):
+    post_cancel(vendor_client, order, endListing=None)
+
+    assert (reload_row(listing).status, listing.sold_count) == ("live", 0)
+
+
 def test_cancel_does_not_reopen_an_ended_listing(vendor, vendor_client):
     listing = create_listing(vendor)
     first_order, second_order = place_order(listing), place_order(listing)
