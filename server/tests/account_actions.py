@@ -3,6 +3,7 @@
 import re
 from io import BytesIO
 
+from nowtleft.photos.storage import get_file_system
 from tests.images import create_image_bytes
 
 BUSINESS_DETAILS = {
@@ -39,6 +40,14 @@ def post_verification(client, photos=None, headers=None, **overrides):
 
 def list_photos(vendor_client):
     return vendor_client.get("/verification/photos").json["items"]
+
+
+def list_photo_ids(vendor_client):
+    return [photo["id"] for photo in list_photos(vendor_client)]
+
+
+def count_stored_photos():
+    return len(get_file_system().find(""))
 
 
 def list_reviews(platform_client):

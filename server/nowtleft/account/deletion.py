@@ -17,7 +17,7 @@ from nowtleft.mail.models import OutgoingEmail
 from nowtleft.orders.models import HAS_ENDED, Order, OrderStatus
 from nowtleft.photos.storage import PhotoKind, delete_photo
 from nowtleft.vendors.models import PayoutStatus, Vendor, VerificationStatus
-from nowtleft.verification.photos import replace_photos
+from nowtleft.verification.photos import erase_photos
 
 ERASED_DISH_NAME = "Deleted dish"
 
@@ -43,7 +43,7 @@ def delete_account(vendor: Vendor, proof: IdentityProof) -> None:
         erase_dish(dish)
     erase_trading_text(vendor)
     erase_vendor_chats(vendor.id)
-    replace_photos(vendor.id, kept_ids=[], new_ids=[])
+    erase_photos(vendor.id)
     erase_contact_data(vendor)
     erase_profile(vendor)
 

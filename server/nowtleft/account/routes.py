@@ -13,9 +13,9 @@ from nowtleft.auth.schemas import ReauthenticationSchema
 from nowtleft.database import transaction
 from nowtleft.payouts.accounts import is_onboarding, refresh_payout_status
 from nowtleft.vendors.models import Vendor
-from nowtleft.vendors.profile import update_profile
 from nowtleft.vendors.schemas import VendorSchema, VendorUpdateSchema
-from nowtleft.vendors.service import lock_existing_vendor, update_vendor
+from nowtleft.vendors.service import lock_existing_vendor
+from nowtleft.verification.changes import update_profile, withdraw_change
 
 blueprint = Blueprint("account", __name__)
 
@@ -54,7 +54,7 @@ def update_me(body: dict[str, Any]) -> Vendor:
 def withdraw_pending_change() -> Vendor:
     """Withdraw a change that awaits review, or dismiss a rejected one"""
     vendor = lock_existing_vendor(get_current_vendor().id)
-    update_vendor(vendor, pending_change=None)
+    withdraw_change(vendor)
     return vendor
 
 

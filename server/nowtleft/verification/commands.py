@@ -7,7 +7,7 @@ from nowtleft.api.pagination import MAXIMUM_PAGE_SIZE
 from nowtleft.commands import command_transaction
 from nowtleft.vendors.models import PendingChange, Vendor
 from nowtleft.verification import review
-from nowtleft.verification.photos import create_photo_link
+from nowtleft.verification.photo_links import create_photo_link
 from nowtleft.verification.schemas import ApprovalRequestSchema, RejectionRequestSchema
 
 vendor_commands = AppGroup("vendors", help="Review vendors.")

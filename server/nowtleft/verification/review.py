@@ -15,11 +15,11 @@ from nowtleft.geography import Coordinates
 from nowtleft.mail.outbox import queue_email
 from nowtleft.vendors.cities import is_edge_postcode, validate_coordinates
 from nowtleft.vendors.models import PendingChange, Vendor, VerificationStatus
-from nowtleft.vendors.profile import get_reviewed_values
 from nowtleft.vendors.service import lock_vendor, update_vendor
 from nowtleft.verification import emails
+from nowtleft.verification.changes import get_reviewed_values
 from nowtleft.verification.models import VerificationPhoto
-from nowtleft.verification.photos import list_photos
+from nowtleft.verification.photos import approve_submitted_photos, list_submitted_photos
 
 
 @dataclass(frozen=True)
@@ -53,7 +53,7 @@ def list_pending_reviews(limit: int, cursor: str | None) -> Page[PendingReview]:
     )
     page = fetch_page(statement, [Vendor.submitted_at, Vendor.id], limit, cursor)
     reviews = {vendor.id: PendingReview(vendor, []) for vendor in page.items}
-    for photo in list_photos(*reviews):
+    for photo in list_submitted_photos(*reviews):
         reviews[photo.vendor_id].photos.append(photo)
     return Page(list(reviews.values()), page.next_cursor)
 
@@ -68,6 +68,7 @@ def approve_vendor(
     require_pending_submission(vendor)
     values = get_reviewed_values(change or vendor)
     validate_coordinates(Coordinates(lat, lng), values["city"])
+    approve_submitted_photos(vendor.id)
     update_vendor(
         vendor,
         **values,

@@ -15,7 +15,7 @@ from nowtleft.platform_keys.guards import platform_key_required
 from nowtleft.platform_keys.models import Scope
 from nowtleft.vendors.models import Vendor
 from nowtleft.vendors.schemas import VendorSchema
-from nowtleft.verification import photos, review, schemas, submission
+from nowtleft.verification import photo_links, photos, review, schemas, submission
 from nowtleft.verification.models import VerificationPhoto
 
 SUBMISSION_BODY = {
@@ -56,7 +56,7 @@ def check_business_details(body: dict[str, Any]) -> dict[str, Any]:
 @blueprint.response(200, schemas.VerificationPhotoPageSchema)
 def list_verification_photos(query: dict[str, Any]) -> Page[VerificationPhoto]:
     """List the photos of the latest submission"""
-    return slice_page(photos.list_photos(get_current_vendor().id), **query)
+    return slice_page(photos.list_submitted_photos(get_current_vendor().id), **query)
 
 
 @blueprint.get("/photos/verification/<uuid:photo_id>.jpg")
@@ -64,7 +64,7 @@ def list_verification_photos(query: dict[str, Any]) -> Page[VerificationPhoto]:
 @blueprint.response(200, JPEG_SCHEMA, content_type="image/jpeg")
 def get_verification_photo(query: dict[str, Any], photo_id: UUID) -> Response:
     """Get a kitchen photo by its signed link"""
-    photos.verify_photo_link(photo_id, **query)
+    photo_links.verify_photo_link(photo_id, **query)
     return create_photo_response(PhotoKind.VERIFICATION, photo_id)
 
 

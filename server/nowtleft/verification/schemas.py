@@ -14,7 +14,7 @@ from nowtleft.vendors.schemas import (
     HygieneDetailsSchema,
     ReviewedDetailsSchema,
 )
-from nowtleft.verification.photos import create_photo_link
+from nowtleft.verification.photo_links import create_photo_link
 
 
 class BusinessDetailsRequestSchema(BusinessDetailsSchema):

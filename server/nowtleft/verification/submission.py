@@ -13,9 +13,9 @@ from nowtleft.errors import FieldError, InvalidInputError
 from nowtleft.photos.processing import process_photo
 from nowtleft.photos.storage import PhotoKind, delete_photo, save_photo
 from nowtleft.vendors.models import Vendor, VerificationStatus
-from nowtleft.vendors.profile import update_profile
 from nowtleft.vendors.service import lock_existing_vendor, update_vendor
-from nowtleft.verification.photos import replace_photos
+from nowtleft.verification.changes import update_profile
+from nowtleft.verification.photos import submit_photos
 from nowtleft.verification.schemas import VerificationRequestSchema
 
 MINIMUM_PHOTO_COUNT = 3
@@ -79,7 +79,7 @@ def submit_verification(
         return vendor
 
     vendor.submission_key = idempotency_key
-    replace_photos(vendor.id, submission.kept_photo_ids, new_photo_ids)
+    submit_photos(vendor.id, submission.kept_photo_ids, new_photo_ids)
     if vendor.is_approved:
         update_profile(vendor, submission.profile)
     else:

@@ -12,9 +12,14 @@ from nowtleft.dishes import service as dish_service
 from nowtleft.dishes.models import Category
 from nowtleft.errors import UnauthenticatedError
 from nowtleft.orders.models import Order, OrderStatus
-from nowtleft.photos.storage import get_file_system
 from nowtleft.statements.models import Statement
-from tests.account_actions import get_field_names, post_verification, request_code
+from tests.account_actions import (
+    count_stored_photos,
+    get_field_names,
+    post_approval,
+    post_verification,
+    request_code,
+)
 from tests.clients import create_vendor_client, run_concurrently
 from tests.factories import create_dish, create_listing, create_order, create_vendor, reload_row
 from tests.images import create_image_bytes
@@ -123,11 +128,23 @@ def test_deletion_erases_dish_and_kitchen_photos(vendor, vendor_client):
     upload = {"photo": (BytesIO(create_image_bytes()), "dish.jpg")}
     vendor_client.put(f"/dishes/{create_dish(vendor).id}/photo", data=upload)
     post_verification(vendor_client)
-    assert len(get_file_system().find("")) == 4
+    assert count_stored_photos() == 4
 
     delete_account(vendor_client)
 
-    assert get_file_system().find("") == []
+    assert count_stored_photos() == 0
+
+
+def test_deletion_erases_approved_photos_that_a_change_left_out(
+    vendor, vendor_client, platform_client
+):
+    post_verification(vendor_client)
+    post_approval(platform_client, vendor)
+    post_verification(vendor_client)
+
+    delete_account(vendor_client)
+
+    assert count_stored_photos() == 0
 
 
 def test_deletion_keeps_order_amounts(vendor_client, listing):

@@ -2,9 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from nowtleft.photos.storage import get_file_system
 from tests.account_actions import (
+    count_stored_photos,
     get_field_names,
+    list_photo_ids,
     list_photos,
     post_rejection,
     post_verification,
@@ -14,14 +15,6 @@ from tests.factories import create_vendor
 from tests.images import create_image_bytes
 
 PHOTO = create_image_bytes()
-
-
-def count_stored_photos():
-    return len(get_file_system().find(""))
-
-
-def list_photo_ids(vendor_client):
-    return [photo["id"] for photo in list_photos(vendor_client)]
 
 
 def test_submission_is_pending_and_cannot_list(vendor_client):

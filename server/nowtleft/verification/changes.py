@@ -1,4 +1,4 @@
-"""Profile edits. An approved vendor's address and hygiene details change only after a review."""
+"""Profile edits. An approved vendor's address, hygiene details and photos need a new review."""
 
 from typing import Any
 
@@ -7,6 +7,7 @@ from nowtleft.errors import ConflictError
 from nowtleft.vendors.cities import parse_postcode
 from nowtleft.vendors.models import REVIEWED_ATTRIBUTES, PendingChange, Vendor
 from nowtleft.vendors.service import update_vendor
+from nowtleft.verification.photos import has_photo_changes, restore_approved_photos
 
 
 def get_reviewed_values(source: Vendor | PendingChange) -> dict[str, Any]:
@@ -29,10 +30,10 @@ def update_profile(vendor: Vendor, values: dict[str, Any]) -> None:
 
 
 def request_change(vendor: Vendor, reviewed_values: dict[str, Any]) -> None:
-    """Merge reviewed_values into the pending change. The approved values withdraw it."""
+    """Merge reviewed_values into the pending change. One that changes nothing is withdrawn."""
     values = get_reviewed_values(vendor.pending_change or vendor) | reviewed_values
     values["postcode"] = parse_postcode(values["postcode"], values["city"])
-    if values == get_reviewed_values(vendor):
+    if values == get_reviewed_values(vendor) and not has_photo_changes(vendor.id):
         vendor.pending_change = None
         return
     change = vendor.pending_change or PendingChange()
@@ -41,3 +42,10 @@ def request_change(vendor: Vendor, reviewed_values: dict[str, Any]) -> None:
     change.rejection_reason = None
     vendor.pending_change = change
     vendor.submitted_at = get_now()
+
+
+def withdraw_change(vendor: Vendor) -> None:
+    """Return a locked vendor to its approved details and photos."""
+    if vendor.pending_change:
+        restore_approved_photos(vendor.id)
+        update_vendor(vendor, pending_change=None)
