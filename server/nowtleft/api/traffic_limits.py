@@ -68,9 +68,19 @@ def exempt_from_public_limit(view: View) -> View:
     return view
 
 
-def limit_public_request() -> None:
+def is_exempt_route() -> bool:
     view = current_app.view_functions.get(request.endpoint or "")
-    if not getattr(view, "is_exempt_from_public_limit", False):
+    return getattr(view, "is_exempt_from_public_limit", False)
+
+
+def count_failed_authentication() -> None:
+    """Only failures count on a guarded route, so they never lock out a valid credential."""
+    if is_exempt_route():
+        count_public_request()
+
+
+def limit_public_request() -> None:
+    if not is_exempt_route():
         count_public_request()
 
 

@@ -11,17 +11,26 @@ from jwt import Key
 
 from nowtleft.api.error_handlers import create_error_response
 from nowtleft.api.rate_limits import limiter
-from nowtleft.api.traffic_limits import count_vendor_request, exempt_from_public_limit
+from nowtleft.api.traffic_limits import (
+    count_failed_authentication,
+    count_vendor_request,
+    exempt_from_public_limit,
+)
 from nowtleft.auth.models import AuthSession
 from nowtleft.auth.sessions import find_active_session
 from nowtleft.config import Config, get_config
-from nowtleft.errors import UnauthenticatedError
+from nowtleft.errors import RateLimitError, UnauthenticatedError
 from nowtleft.vendors.models import Vendor
 
 View = TypeVar("View", bound=Callable[..., Any])
 
 
 def create_unauthenticated_response(*_: Any) -> Response:
+    """This runs as an error handler, so it returns each error instead of raising it."""
+    try:
+        count_failed_authentication()
+    except RateLimitError as error:
+        return create_error_response(error)
     return create_error_response(UnauthenticatedError())
 
 

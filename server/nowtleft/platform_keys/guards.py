@@ -7,7 +7,7 @@ from typing import Any, TypeVar, cast
 from flask import g, request
 from flask_smorest import Blueprint
 
-from nowtleft.api.traffic_limits import exempt_from_public_limit
+from nowtleft.api.traffic_limits import count_failed_authentication, exempt_from_public_limit
 from nowtleft.errors import ForbiddenError, UnauthenticatedError
 from nowtleft.platform_keys.models import Scope
 from nowtleft.platform_keys.service import find_active_key
@@ -31,6 +31,7 @@ def platform_key_required(*accepted_scopes: Scope) -> Callable[[View], View]:
         def authenticate_key(*args: Any, **kwargs: Any) -> Any:
             key = find_active_key(request.headers.get("X-API-Key", ""))
             if key is None:
+                count_failed_authentication()
                 raise UnauthenticatedError(message="X-API-Key is missing, unknown or revoked.")
             g.platform_scopes = key.scopes
             require_scope(*accepted_scopes)

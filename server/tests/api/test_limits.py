@@ -1,7 +1,11 @@
 import pytest
 
 from nowtleft.api import traffic_limits
-from nowtleft.api.traffic_limits import WindowCounter, public_request_counter
+from nowtleft.api.traffic_limits import (
+    WindowCounter,
+    public_request_counter,
+    vendor_request_counter,
+)
 from nowtleft.errors import RateLimitError
 from tests.clients import create_vendor_client
 
@@ -45,6 +49,41 @@ def test_each_phone_has_its_own_limit(vendor, vendor_client, low_limits):
 @pytest.mark.parametrize("path", ["/platform/verifications", "/health/live"])
 def test_platform_and_liveness_routes_are_not_limited(platform_client, low_limits, path):
     assert 429 not in get_statuses(platform_client, path, 3)
+
+
+@pytest.mark.parametrize(
+    ("path", "headers"),
+    [
+        ("/me", {}),
+        ("/me", {"Authorization": "Bearer invalid"}),
+        ("/platform/verifications", {}),
+        ("/platform/verifications", {"X-API-Key": "invalid"}),
+    ],
+)
+def test_failed_authentication_counts_as_a_public_request(client, low_limits, path, headers):
+    statuses = [client.get(path, headers=headers).status_code for _ in range(2)]
+
+    assert statuses == [401, 429]
+
+
+def test_revoked_token_counts_as_a_public_request(vendor_client, low_limits):
+    vendor_client.post("/auth/logout")
+    vendor_request_counter.start_window()
+
+    assert get_statuses(vendor_client, "/me", 2) == [401, 429]
+
+
+def test_failed_authentication_on_a_public_route_counts_once(client, low_limits):
+    assert client.post("/auth/password", json={"password": "new password"}).status_code == 401
+
+
+def test_failures_do_not_lock_out_valid_credentials_at_the_same_address(
+    client, vendor_client, platform_client, low_limits
+):
+    assert get_statuses(client, "/me", 2) == [401, 429]
+
+    assert vendor_client.get("/me").status_code == 200
+    assert platform_client.get("/platform/verifications").status_code == 200
 
 
 def test_limit_resets_in_the_next_window(monkeypatch):
