@@ -24,7 +24,8 @@ DEFAULT_EMAIL_LIFETIME = timedelta(days=3)
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAXIMUM_RETRY_DOUBLINGS = 6
 
-IS_DUE = OutgoingEmail.next_attempt_at <= func.now()
+IS_EXPIRED = OutgoingEmail.expires_at <= func.now()
+IS_DUE = (OutgoingEmail.next_attempt_at <= func.now()) & ~IS_EXPIRED
 
 logger = logging.getLogger(__name__)
 
@@ -84,6 +85,6 @@ def attempt_delivery(email: OutgoingEmail) -> None:
 @periodic_job(timedelta(seconds=30))
 def retry_due_emails() -> None:
     with transaction():
-        db.session.execute(delete(OutgoingEmail).where(OutgoingEmail.expires_at <= func.now()))
+        db.session.execute(delete(OutgoingEmail).where(IS_EXPIRED))
         for email_id in db.session.scalars(select(OutgoingEmail.id).where(IS_DUE)):
             enqueue_task(deliver_email, str(email_id))

@@ -4,7 +4,7 @@ from sqlalchemy import func, select, update
 
 from nowtleft.database import db, transaction
 from nowtleft.mail.models import OutgoingEmail
-from nowtleft.mail.outbox import Email, queue_email, retry_due_emails
+from nowtleft.mail.outbox import Email, deliver_email, queue_email, retry_due_emails
 
 EMAIL = Email(subject="New order", heading="New order", paragraphs=["1 × <b>Pie</b>"])
 
@@ -40,6 +40,14 @@ def test_expired_email_is_not_sent(mailer):
     queue_during_outage(mailer, lifetime=timedelta(minutes=-1))
 
     retry_due_emails()
+
+    assert mailer.messages == []
+
+
+def test_task_that_runs_after_the_expiry_sends_nothing(mailer):
+    queue_during_outage(mailer, lifetime=timedelta(minutes=-1))
+
+    deliver_email(str(db.session.scalar(select(OutgoingEmail.id))))
 
     assert mailer.messages == []
 
