@@ -1,4 +1,4 @@
-"""Reads and row locks. Each loads everything that the order schemas need in two queries."""
+"""Reads and row locks. Each loads everything that the order schemas need."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -16,9 +16,13 @@ from nowtleft.orders.models import CHAT_CLOSE_DELAY, IS_OPEN, Order
 SELECT_ORDERS = select(Order).options(
     joinedload(Order.dish, innerjoin=True), selectinload(Order.events)
 )
-SELECT_FOR_UPDATE = SELECT_ORDERS.with_for_update(of=Order, key_share=True).execution_options(
-    populate_existing=True
+SELECT_FOR_UPDATE = (
+    select(Order)
+    .options(selectinload(Order.dish), selectinload(Order.events))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
 )
+"""The dish has its own query, because PostgreSQL does not reread a joined row after a lock wait."""
 
 Access = ColumnElement[bool]
 """A condition that matches the orders which the caller may read and change."""
