@@ -4,9 +4,10 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import Date, bindparam, cast, func, select
+from sqlalchemy import Date, Select, bindparam, cast, func, select, true
 
 from nowtleft.api.pagination import Page, decode_cursor, encode_cursor
 from nowtleft.clock import (
@@ -24,23 +25,43 @@ from nowtleft.orders.models import Order, OrderStatus
 
 IS_COLLECTED = Order.status == OrderStatus.COLLECTED
 ITEMS_SOLD = func.coalesce(func.sum(Order.quantity).filter(IS_COLLECTED), 0)
-PAYABLE_DATE = cast(func.timezone(LONDON.key, Order.payable_at), Date)
-
-SELECT_DAILY_TOTALS = (
-    select(
-        PAYABLE_DATE,
-        func.sum(Order.item_total_pence),
-        func.sum(Order.platform_fee_pence),
-        ITEMS_SOLD,
-        func.coalesce(func.sum(Order.quantity * Order.co2_per_portion_kg).filter(IS_COLLECTED), 0),
-    )
-    .where(
-        Order.vendor_id == bindparam("vendor_id"),
-        Order.payable_at >= bindparam("start"),
-        Order.payable_at < bindparam("end"),
-    )
-    .group_by(PAYABLE_DATE)
+CO2_SAVED_KG = func.coalesce(
+    func.sum(Order.quantity * Order.co2_per_portion_kg).filter(IS_COLLECTED), 0
 )
+IS_VENDOR_ORDER = Order.vendor_id == bindparam("vendor_id")
+
+EARLIEST_CURSOR_DATE = date(2000, 1, 1)
+"""Subtracting weeks from a cursor near date.min would overflow."""
+
+
+def select_period_totals(period: Literal["day", "week"]) -> Select[*tuple[Any, ...]]:
+    """Select the start date and the amounts of Totals for each period that has a sale."""
+    start_date = cast(func.date_trunc(period, func.timezone(LONDON.key, Order.payable_at)), Date)
+    return (
+        select(
+            start_date,
+            func.sum(Order.item_total_pence),
+            func.sum(Order.platform_fee_pence),
+            ITEMS_SOLD,
+            CO2_SAVED_KG,
+        )
+        .where(
+            IS_VENDOR_ORDER,
+            Order.payable_at >= bindparam("start"),
+            Order.payable_at < bindparam("end"),
+        )
+        .group_by(start_date)
+    )
+
+
+SELECT_DAILY_TOTALS = select_period_totals("day")
+
+FIRST_SALE = select(func.min(Order.payable_at).label("sold_at")).where(IS_VENDOR_ORDER).subquery()
+WEEKLY_TOTALS = select_period_totals("week").subquery()
+SELECT_FIRST_SALE_AND_WEEKLY_TOTALS = select(FIRST_SALE, WEEKLY_TOTALS).select_from(
+    FIRST_SALE.outerjoin(WEEKLY_TOTALS, true())
+)
+"""The outer join returns the first sale even if no week in the range has a sale."""
 
 
 @dataclass(frozen=True)
@@ -100,20 +121,25 @@ def get_sales_summary(vendor_id: UUID, day: date) -> SalesSummary:
 
 def list_past_weeks(vendor_id: UUID, limit: int, cursor: str | None) -> Page[Totals]:
     """List every finished week back to the week of the first sale, latest first."""
-    first_sale_at = db.session.scalar(
-        select(func.min(Order.payable_at)).where(Order.vendor_id == vendor_id)
-    )
-    if first_sale_at is None:
-        return Page([])
-    before_date = min(decode_cursor(cursor, [date])[0], get_today()) if cursor else get_today()
-    end_week_start = get_week_start(before_date)
-    week_count = (end_week_start - get_week_start(get_london_date(first_sale_at))) // WEEK
-    if week_count <= 0:
+    before_date = get_today()
+    if cursor:
+        before_date = max(EARLIEST_CURSOR_DATE, min(decode_cursor(cursor, [date])[0], before_date))
+    week_starts = [get_week_start(before_date) - WEEK * (index + 1) for index in range(limit)]
+    parameters = {
+        "vendor_id": vendor_id,
+        "start": get_day_start(week_starts[-1]),
+        "end": get_day_start(week_starts[0] + WEEK),
+    }
+    rows = db.session.execute(SELECT_FIRST_SALE_AND_WEEKLY_TOTALS, parameters).all()
+    if rows[0].sold_at is None:
         return Page([])
 
-    week_starts = [end_week_start - WEEK * (index + 1) for index in range(min(week_count, limit))]
-    daily_totals = fetch_daily_totals(vendor_id, week_starts[-1], end_week_start - DAY)
-    return Page(
-        [sum_week(week_start, daily_totals) for week_start in week_starts],
-        encode_cursor([week_starts[-1]]) if week_count > limit else None,
-    )
+    first_week_start = get_week_start(get_london_date(rows[0].sold_at))
+    amounts_by_week = {week_start: amounts for _, week_start, *amounts in rows}
+    weeks = [
+        Totals(week_start, week_start + WEEK - DAY, *amounts_by_week.get(week_start, ()))
+        for week_start in week_starts
+        if week_start >= first_week_start
+    ]
+    has_earlier_week = first_week_start < week_starts[-1]
+    return Page(weeks, encode_cursor([week_starts[-1]]) if has_earlier_week else None)

@@ -1,9 +1,5 @@
-from contextlib import contextmanager
-
 import pytest
-from sqlalchemy import event
 
-from nowtleft.database import db
 from tests.factories import create_listing
 from tests.order_actions import (
     place_order,
@@ -12,6 +8,7 @@ from tests.order_actions import (
     post_order,
     post_ready,
 )
+from tests.sql import record_statements
 
 
 def list_ids(client, path):
@@ -23,18 +20,6 @@ def list_ids(client, path):
         if page["nextCursor"] is None:
             return ids
         query["cursor"] = page["nextCursor"]
-
-
-@contextmanager
-def record_statements():
-    statements = []
-
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    yield statements
-    event.remove(db.engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture

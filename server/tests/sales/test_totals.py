@@ -1,8 +1,10 @@
 import pytest
 
+from nowtleft.api.pagination import encode_cursor
 from tests.clients import create_vendor_client
 from tests.factories import create_listing, create_vendor
 from tests.order_actions import post_cancel, post_collected
+from tests.sql import record_statements
 from tests.trading import expire_open_orders, get_amounts, place_ready_order, sell_order
 
 
@@ -154,3 +156,49 @@ def test_past_weeks_exclude_the_current_week(vendor_client, listing):
     sell_order(vendor_client, listing)
 
     assert vendor_client.get("/sales/weeks").json == {"items": [], "nextCursor": None}
+
+
+def test_page_of_weeks_without_a_sale_leads_to_earlier_ones(vendor_client, sell_at, clock):
+    sell_at("2027-01-13T20:00Z")
+    clock.advance(weeks=2)
+
+    page = vendor_client.get("/sales/weeks?limit=1").json
+
+    assert [(week["startDate"], week["netPence"]) for week in page["items"]] == [("2027-01-18", 0)]
+    assert page["nextCursor"] is not None
+
+
+def test_past_weeks_divide_at_london_midnight(vendor_client, sell_at, clock):
+    sell_at("2027-06-06T23:59:59+01:00")
+    sell_at("2027-06-07T00:00:00+01:00")
+    clock.advance(weeks=1)
+
+    page = vendor_client.get("/sales/weeks?limit=2").json
+
+    weeks = [(week["startDate"], week["endDate"], week["itemsSold"]) for week in page["items"]]
+    assert weeks == [("2027-06-07", "2027-06-13", 1), ("2027-05-31", "2027-06-06", 1)]
+    assert page["nextCursor"] is None
+
+
+def test_new_vendor_has_no_past_weeks(vendor_client):
+    assert vendor_client.get("/sales/weeks").json == {"items": [], "nextCursor": None}
+
+
+@pytest.mark.parametrize(("date", "expected_count"), [("0001-01-01", 0), ("9999-12-31", 1)])
+def test_cursor_outside_the_history_is_clamped(vendor_client, sell_at, clock, date, expected_count):
+    sell_at("2027-01-13T20:00Z")
+    clock.advance(weeks=1)
+
+    response = vendor_client.get("/sales/weeks", query_string={"cursor": encode_cursor([date])})
+
+    assert len(response.json["items"]) == expected_count
+
+
+def test_past_weeks_take_one_query_after_authentication(vendor_client, sell_at, clock):
+    sell_at("2027-01-13T20:00Z")
+    clock.advance(weeks=20)
+
+    with record_statements() as statements:
+        vendor_client.get("/sales/weeks")
+
+    assert len(statements) == 2
