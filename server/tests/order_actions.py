@@ -53,6 +53,10 @@ def post_message(platform_client, order, **overrides):
     return platform_client.post(f"/platform/orders/{order['id']}/messages", json=body)
 
 
+def get_wrong_pickup_code(order):
+    return "0000" if order["pickupCode"] != "0000" else "1111"
+
+
 def get_timeline_types(order):
     return [entry["type"] for entry in order["timeline"]]
 

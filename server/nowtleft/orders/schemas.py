@@ -2,13 +2,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from nowtleft.api.fields import (
-    BoundedInteger,
-    StorableString,
-    Text,
-    Timestamp,
-    remove_invisible_characters,
-)
+from nowtleft.api.fields import BoundedInteger, Digits, Text, Timestamp
 from nowtleft.api.idempotency import IdempotencyKey
 from nowtleft.api.pagination import MAXIMUM_PAGE_SIZE, PageLimit, PageQuerySchema, PageSchema
 from nowtleft.api.schemas import RequestSchema, ResponseSchema
@@ -24,6 +18,7 @@ from nowtleft.orders.models import (
     SenderRole,
 )
 
+PICKUP_CODE_MESSAGE = "Enter the customer's 4-digit pickup code."
 MAXIMUM_AMOUNT_PENCE = 100_000
 MAXIMUM_REQUESTED_QUANTITY = 1000
 """A smaller quantity that exceeds the stock is a conflict rather than invalid input."""
@@ -110,17 +105,12 @@ class PlatformOrdersQuerySchema(PageQuerySchema):
     updated_since = Timestamp(load_default=None)
 
 
-class PickupCode(StorableString):
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
-        return remove_invisible_characters(super()._deserialize(value, *args, **kwargs))
-
-
 class ReadyRequestSchema(RequestSchema):
     occurred_at = Timestamp(allow_none=True)
 
 
 class CollectedRequestSchema(ReadyRequestSchema):
-    pickup_code = PickupCode(allow_none=True)
+    pickup_code = Digits(4, 4, PICKUP_CODE_MESSAGE, allow_none=True)
 
 
 class CancelRequestSchema(RequestSchema):

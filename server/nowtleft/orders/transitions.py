@@ -11,6 +11,7 @@ from nowtleft.orders.alerts import set_alerts_seen
 from nowtleft.orders.models import Order, OrderEventType, OrderStatus
 from nowtleft.orders.publishing import publish_platform_order, record_order_change
 from nowtleft.orders.queries import Access, get_order, lock_order
+from nowtleft.orders.schemas import PICKUP_CODE_MESSAGE
 
 MAXIMUM_REPLAY_AGE = timedelta(days=14)
 
@@ -35,6 +36,13 @@ def require_timely_action(order: Order, occurred_at: datetime) -> None:
             "replay_expired",
             f"That was more than {MAXIMUM_REPLAY_AGE.days} days ago, so it's too late to change.",
         )
+
+
+def validate_pickup_code(order: Order, pickup_code: str | None) -> None:
+    if pickup_code is None:
+        raise FieldError("pickupCode", PICKUP_CODE_MESSAGE)
+    if pickup_code != order.pickup_code:
+        raise FieldError("pickupCode", "That code doesn't match. Ask them to check it.")
 
 
 def end_order(order: Order, status: OrderStatus, ended_at: datetime) -> None:
@@ -87,8 +95,8 @@ def mark_collected(
     # After the deadline this can only be the replay of a handover that has already happened.
     if order.status == OrderStatus.PLACED and get_now() < order.no_show_deadline:
         raise ConflictError("order_not_ready", "Mark this order ready first.")
-    if not order.is_delivery and pickup_code != order.pickup_code:
-        raise FieldError("pickupCode", "That code doesn't match. Ask them to check it.")
+    if not order.is_delivery:
+        validate_pickup_code(order, pickup_code)
 
     set_alerts_seen(order, collected_at)
     collect_order(order, collected_at)

@@ -10,6 +10,7 @@ from tests.order_actions import (
     get_error,
     get_order,
     get_timeline_types,
+    get_wrong_pickup_code,
     place_order,
     post_cancel,
     post_collected,
@@ -185,8 +186,9 @@ def test_replay_is_accepted_for_14_days(
 
 def test_replay_still_needs_the_right_code(vendor_client, order, run_job_at):
     run_job_at(RECONNECTION)
+    wrong_code = get_wrong_pickup_code(order)
 
-    response = post_collected(vendor_client, order, occurredAt=COLLECTED_TAP, pickupCode="wrong")
+    response = post_collected(vendor_client, order, occurredAt=COLLECTED_TAP, pickupCode=wrong_code)
 
     assert response.status_code == 422
 

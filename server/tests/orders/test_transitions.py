@@ -8,6 +8,7 @@ from tests.order_actions import (
     get_error,
     get_order,
     get_timeline_types,
+    get_wrong_pickup_code,
     place_order,
     post_cancel,
     post_collected,
@@ -73,18 +74,30 @@ def test_repeated_collected_has_no_second_effect(vendor_client, ready_order, clo
     assert post_collected(vendor_client, ready_order).json == first_result
 
 
-@pytest.mark.parametrize("pickup_code", [None, "", "12345", "abcd"])
-def test_wrong_pickup_code_is_a_field_error(vendor_client, ready_order, pickup_code):
-    response = post_collected(vendor_client, ready_order, pickupCode=pickup_code)
+def test_wrong_pickup_code_changes_nothing(vendor_client, ready_order):
+    wrong_code = get_wrong_pickup_code(ready_order)
 
-    assert (response.status_code, list(response.json["fields"])) == (422, ["pickupCode"])
+    response = post_collected(vendor_client, ready_order, pickupCode=wrong_code)
+
+    assert response.status_code == 422
+    assert response.json["fields"] == {
+        "pickupCode": ["That code doesn't match. Ask them to check it."]
+    }
     assert get_order(vendor_client, ready_order) == ready_order
 
 
-def test_pickup_code_may_contain_spaces(vendor_client, ready_order):
-    spaced_code = " ".join(ready_order["pickupCode"])
+@pytest.mark.parametrize("pickup_code", [None, "", "123", "12345", "O123"])
+def test_missing_or_malformed_pickup_code_is_explained(vendor_client, ready_order, pickup_code):
+    response = post_collected(vendor_client, ready_order, pickupCode=pickup_code)
 
-    assert post_collected(vendor_client, ready_order, pickupCode=spaced_code).status_code == 200
+    assert response.json["fields"] == {"pickupCode": ["Enter the customer's 4-digit pickup code."]}
+
+
+@pytest.mark.parametrize("separator", [" ", "-"])
+def test_pickup_code_may_contain_separators(vendor_client, ready_order, separator):
+    typed_code = separator.join(ready_order["pickupCode"])
+
+    assert post_collected(vendor_client, ready_order, pickupCode=typed_code).status_code == 200
 
 
 def test_delivery_is_collected_without_a_code(vendor_client, delivery_order):
