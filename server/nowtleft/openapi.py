@@ -14,7 +14,7 @@ from nowtleft.chat.schemas import (
 from nowtleft.dishes.schemas import DishSchema
 from nowtleft.listings.schemas import ListingSchema
 from nowtleft.live_sessions.schemas import LiveSessionSchema
-from nowtleft.marketplace.schemas import MarketplaceClientEventsSchema, MarketplaceEventsSchema
+from nowtleft.marketplace.schemas import LocationRequestSchema, PublicListingSchema
 from nowtleft.orders.schemas import OrderSchema, PlatformOrderSchema
 from nowtleft.statements.schemas import StatementSchema
 from nowtleft.vendors.schemas import VendorSchema
@@ -42,6 +42,18 @@ class VendorClientEventsSchema(ResponseSchema):
 
     chat_send = fields.Nested(ChatSendSchema, data_key="chat:send")
     chat_read = fields.Nested(ChatReadSchema, data_key="chat:read")
+
+
+class MarketplaceEventsSchema(ResponseSchema):
+    """The payload of each event that the server sends on the /marketplace namespace."""
+
+    listing_update = fields.Nested(PublicListingSchema, data_key="listing:update")
+
+
+class MarketplaceClientEventsSchema(ResponseSchema):
+    """The payload of each event that a client sends on the /marketplace namespace."""
+
+    subscribe = fields.Nested(LocationRequestSchema)
 
 
 class PlatformEventsSchema(ResponseSchema):

@@ -83,15 +83,3 @@ class NearbyListingSchema(PublicListingSchema):
 
 class NearbyListingPageSchema(PageSchema):
     items = fields.List(fields.Nested(NearbyListingSchema))
-
-
-class MarketplaceEventsSchema(ResponseSchema):
-    """The payload of each event that the server sends on the /marketplace namespace."""
-
-    listing_update = fields.Nested(PublicListingSchema, data_key="listing:update")
-
-
-class MarketplaceClientEventsSchema(ResponseSchema):
-    """The payload of each event that a client sends on the /marketplace namespace."""
-
-    subscribe = fields.Nested(LocationRequestSchema)

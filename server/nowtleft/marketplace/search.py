@@ -25,8 +25,6 @@ from nowtleft.listings.models import IS_UNENDED, Listing, ListingFulfilment, Lis
 from nowtleft.vendors.models import IS_APPROVED, VENDOR_POSITION, Vendor
 
 ROUNDING_MARGIN_KM = 0.001
-
-
 SATISFYING_TAGS = {DietaryTag.VEGETARIAN: [DietaryTag.VEGETARIAN, DietaryTag.VEGAN]}
 
 
