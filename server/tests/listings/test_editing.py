@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from nowtleft.listings.models import ListingStatus
@@ -66,10 +68,9 @@ def test_raising_quantity_makes_a_sold_out_listing_live(vendor, vendor_client):
 
 
 def test_concurrent_quantity_changes_and_their_retries_each_count_once(vendor_client, listing):
-    def create_request(key):
-        return lambda: patch_listing(vendor_client, listing, key, quantityChange=1)
+    add_portion = partial(patch_listing, vendor_client, listing, quantityChange=1)
 
-    run_concurrently([create_request(f"key-{index // 2}") for index in range(20)])
+    run_concurrently([partial(add_portion, f"key-{index // 2}") for index in range(20)])
 
     assert reload_row(listing).quantity == 15
 

@@ -11,11 +11,6 @@ from tests.factories import create_dish, create_listing
 from tests.locks import wait_until_blocking_another_transaction
 
 
-@pytest.fixture
-def listing(vendor):
-    return create_listing(vendor)
-
-
 def test_allergen_edit_reaches_only_unended_listings(vendor, vendor_client, vendor_socket, listing):
     create_listing(vendor, listing.dish, status=ListingStatus.ENDED)
 

@@ -1,12 +1,5 @@
 import pytest
 
-from tests.factories import create_listing
-
-
-@pytest.fixture
-def listing(vendor):
-    return create_listing(vendor)
-
 
 @pytest.fixture
 def open_session(vendor_client):

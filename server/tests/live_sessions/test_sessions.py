@@ -7,7 +7,7 @@ from dev.tasks import run_periodic_jobs
 from nowtleft.listings.models import ListingStatus
 from tests.clients import create_vendor_client, run_concurrently
 from tests.factories import create_listing, create_vendor, reload_row
-from tests.order_actions import post_order
+from tests.order_actions import get_error, post_order
 
 
 def get_session(vendor_client):
@@ -17,10 +17,6 @@ def get_session(vendor_client):
 def change_featured(vendor_client, session, *listings):
     body = {"listingIds": [str(listing.id) for listing in listings]}
     return vendor_client.patch(f"/live/{session['token']}", json=body)
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]
 
 
 def test_live_mode_starts_off(vendor_client):
@@ -59,7 +55,7 @@ def test_opening_needs_a_listing(open_session):
 def test_opening_needs_a_live_listing(vendor, open_session, status):
     response = open_session(create_listing(vendor, status=status))
 
-    assert get_refusal(response) == (409, "live_listing_required")
+    assert get_error(response) == (409, "live_listing_required")
 
 
 def test_opening_omits_a_listing_that_has_just_ended(vendor, open_session, listing):
@@ -85,7 +81,7 @@ def test_closed_session_cannot_be_changed(vendor_client, session, listing):
 
     response = change_featured(vendor_client, session, listing)
 
-    assert get_refusal(response) == (409, "live_link_closed")
+    assert get_error(response) == (409, "live_link_closed")
 
 
 def test_closing_turns_live_mode_off(vendor_client, session, listing):
@@ -202,11 +198,11 @@ def test_closed_link_places_no_order(
 
     response = post_order(platform_client, listing, liveToken=session["token"])
 
-    assert get_refusal(response) == (409, "live_link_closed")
+    assert get_error(response) == (409, "live_link_closed")
     assert reload_row(listing).sold_count == 0
 
 
 def test_link_places_no_order_for_an_unfeatured_listing(vendor, platform_client, session):
     response = post_order(platform_client, create_listing(vendor), liveToken=session["token"])
 
-    assert get_refusal(response) == (409, "listing_not_featured")
+    assert get_error(response) == (409, "listing_not_featured")

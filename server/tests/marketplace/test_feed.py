@@ -19,8 +19,7 @@ def post_listing(vendor):
         "windowEnd": "2027-01-13T21:00:00Z",
         "fulfilment": "both",
     }
-    headers = {"Idempotency-Key": "post"}
-    return create_vendor_client(vendor).post("/listings", json=body, headers=headers).json["id"]
+    return create_vendor_client(vendor).post("/listings", json=body).json["id"]
 
 
 def get_updates(socket, *field_names):

@@ -7,6 +7,7 @@ from tests.order_actions import (
     place_order,
     post_arrival,
     post_cancel,
+    post_message,
     post_ready,
     post_rider,
 )
@@ -83,8 +84,7 @@ def test_vendor_action_counts_as_seen(vendor_client, platform_client, order):
 
 def test_reading_the_chat_does_not_count_as_seen(vendor_client, platform_client, order):
     post_arrival(platform_client, order)
-    message = {"senderRole": "customer", "clientId": "message-1", "body": "I'm here"}
-    assert platform_client.post(f"/platform/orders/{order['id']}/messages", json=message).json["id"]
+    assert post_message(platform_client, order).status_code == 201
 
     vendor_client.post(f"/orders/{order['id']}/messages/read")
 

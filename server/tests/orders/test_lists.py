@@ -1,13 +1,7 @@
 import pytest
 
 from tests.factories import create_listing
-from tests.order_actions import (
-    place_order,
-    post_cancel,
-    post_message,
-    post_order,
-    post_ready,
-)
+from tests.order_actions import place_order, post_cancel, post_message, post_order, post_ready
 from tests.sql import record_statements
 
 

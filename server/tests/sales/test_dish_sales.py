@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import create_dish, create_listing
-from tests.order_actions import place_order
+from tests.order_actions import place_order, post_cancel
 from tests.trading import sell_order
 
 
@@ -28,9 +28,7 @@ def test_listing_that_ran_out_has_no_unsold_portions(vendor_client, listing):
     sell_order(vendor_client, listing)
     order = place_order(listing)
 
-    vendor_client.post(
-        f"/orders/{order['id']}/cancel", json={"reason": "Ran out", "endListing": True}
-    )
+    post_cancel(vendor_client, order, endListing=True)
 
     assert get_dish_counts(vendor_client) == [("Katsu curry", 1, 0)]
 
