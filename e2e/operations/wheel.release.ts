@@ -96,6 +96,23 @@ test('the installed wheel runs the core job, and a backup restores it', async ({
     expect(topDirectories).toEqual(new Set(['nowtleft']));
   });
 
+  await test.step('the installed versions are the locked ones', async () => {
+    const lockFile = await fs.readFile(
+      path.join(SERVER_DIRECTORY, 'poetry.lock'),
+      'utf8',
+    );
+    const lockedPackages = [
+      ...lockFile.matchAll(/^name = "(.+)"\nversion = "(.+)"$/gm),
+    ].map(([, name, version]) => `${name}==${version}`);
+    const output = await installation.run('pip freeze --exclude nowtleft');
+    const installedPackages = output
+      .trim()
+      .toLowerCase()
+      .replace(/[._](?=.*==)/g, '-')
+      .split('\n');
+    expect(lockedPackages).toEqual(expect.arrayContaining(installedPackages));
+  });
+
   const platformApi =
     await test.step('migrate, create a key and start', async () => {
       await installation.useEmptyStorage('original');

@@ -46,26 +46,23 @@ export class Installation {
       path.join(os.tmpdir(), 'nowtleft-release-'),
     );
     const cwd = this.directory;
-    await runProgram('poetry', [
-      '-C',
-      SERVER_DIRECTORY,
-      'build',
-      '-f',
-      'wheel',
-      '-o',
-      cwd,
-    ]);
+    const runPoetry = (...poetryArguments: string[]) =>
+      runProgram('poetry', ['-C', SERVER_DIRECTORY, ...poetryArguments]);
+    const installPackages = (...pipArguments: string[]) =>
+      runProgram(
+        'venv/bin/pip',
+        ['install', '--quiet', '--no-compile', ...pipArguments],
+        { cwd },
+      );
+
+    await runPoetry('build', '--format', 'wheel', '--output', cwd);
     this.wheelPath = path.join(cwd, (await fs.readdir(cwd))[0]);
+    await runPoetry('export', '--output', path.join(cwd, 'requirements.txt'));
     await runProgram(getServerProgramPath('python'), ['-m', 'venv', 'venv'], {
       cwd,
     });
-    await runProgram(
-      'venv/bin/pip',
-      ['install', '--quiet', '--no-compile', this.wheelPath],
-      {
-        cwd,
-      },
-    );
+    await installPackages('--require-hashes', '-r', 'requirements.txt');
+    await installPackages('--no-deps', this.wheelPath);
   }
 
   async configure(): Promise<void> {
