@@ -11,6 +11,7 @@ import gevent
 from flask import Flask, Response, current_app
 from fsspec.core import url_to_fs
 from fsspec.implementations.dirfs import DirFileSystem
+from fsspec.implementations.local import LocalFileSystem
 
 from nowtleft.config import Config, get_config
 from nowtleft.database import call_after_commit, call_after_rollback
@@ -31,6 +32,9 @@ class PhotoKind(StrEnum):
 
 def init_photo_storage(app: Flask, config: Config) -> None:
     file_system, root_path = url_to_fs(config.photo_storage_url)
+    # Only local directories are created. In an object store, makedirs would create the bucket.
+    if isinstance(file_system, LocalFileSystem):
+        file_system = LocalFileSystem(auto_mkdir=True)
     app.extensions["photo_storage"] = DirFileSystem(root_path, file_system)
 
 
@@ -69,7 +73,6 @@ def save_photo(kind: PhotoKind, content: bytes) -> UUID:
     """Write content now and return its id. The file is removed if the transaction rolls back."""
     photo_id = uuid4()
     call_after_rollback(lambda: remove_photo_file(kind, photo_id))
-    call_file_system(lambda files: files.makedirs(kind.value, exist_ok=True))
     call_file_system(lambda files: files.pipe_file(get_photo_path(kind, photo_id), content))
     return photo_id
 
