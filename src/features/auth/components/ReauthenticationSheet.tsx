@@ -23,6 +23,8 @@ interface ReauthenticationSheetProps {
   /** A rejection is shown in the sheet. */
   onConfirm(proof: Reauthentication): Promise<unknown>;
   onClose(): void;
+  /** Called when the closing animation ends. */
+  onHidden?(): void;
 }
 
 export function ReauthenticationSheet({
@@ -30,6 +32,7 @@ export function ReauthenticationSheet({
   confirmLabel,
   isDestructive = false,
   onConfirm,
+  onHidden,
   ...sheetProps
 }: ReauthenticationSheetProps) {
   const { hasPassword } = useVendor();
@@ -41,11 +44,16 @@ export function ReauthenticationSheet({
     onSubmit: ({ proof }) => onConfirm(proof),
   });
 
+  function handleHidden(): void {
+    // Staff share the phone, so a typed password must not outlive the sheet.
+    form.resetForm({ values: initialValues });
+    onHidden?.();
+  }
+
   return (
     <Sheet
       {...sheetProps}
-      // Staff share the phone, so a typed password must not outlive the sheet.
-      onHidden={() => form.resetForm({ values: initialValues })}
+      onHidden={handleHidden}
       footer={
         <Button
           label={confirmLabel}

@@ -88,6 +88,14 @@ it('sends the password to change active bank details', async () => {
   ).toEqual({ currentPassword: 'secret' });
 });
 
+it('opens the page only after the sheet has closed', async () => {
+  await confirmChange('secret');
+
+  await screen.findByTestId('web-view');
+
+  expect(screen.queryByText("Confirm it's you")).toBeNull();
+});
+
 it('shows a wrong password in the sheet', async () => {
   fakeApi.reject('post', '/payouts/onboarding-link', 422, {
     fields: { currentPassword: ['Wrong password.'] },

@@ -21,31 +21,41 @@ import { PayoutFacts } from '../components/PayoutFacts';
 import { usePayoutSetup } from '../hooks/usePayoutSetup';
 import { CHECKING_SUMMARY, getSetupSummary } from '../setupSummary';
 
+type SheetPhase = 'hidden' | 'visible' | 'closing';
+
 export function PayoutSetupScreen({
   navigation,
 }: PrivateScreenProps<'PayoutSetup'>) {
   const vendor = useVendor();
   const [wasActive] = useState(vendor.payoutStatus === 'active');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [sheetPhase, setSheetPhase] = useState<SheetPhase>('hidden');
   const { state, isCreatingLink, openHostedPage, closeHostedPage } =
     usePayoutSetup();
   const { actionLabel, ...summary } =
-    state.phase === 'idle'
-      ? getSetupSummary(vendor, state.outcome, wasActive)
-      : CHECKING_SUMMARY;
+    state.phase === 'checking'
+      ? CHECKING_SUMMARY
+      : getSetupSummary(
+          vendor,
+          state.phase === 'idle' ? state.outcome : null,
+          wasActive,
+        );
   useAnnouncement(state.phase === 'hostedPage' ? undefined : summary.title);
 
   function startSetup(): void {
     if (vendor.hasActivatedPayouts) {
-      setIsSheetVisible(true);
+      setSheetPhase('visible');
     } else {
       openHostedPage({}).catch(error => showErrorToast(getErrorMessage(error)));
     }
   }
 
+  function closeSheet(): void {
+    setSheetPhase(phase => (phase === 'visible' ? 'closing' : phase));
+  }
+
   async function confirmChange(proof: Reauthentication): Promise<void> {
     await openHostedPage(proof);
-    setIsSheetVisible(false);
+    closeSheet();
   }
 
   const footer = actionLabel ? (
@@ -60,7 +70,8 @@ export function PayoutSetupScreen({
 
   return (
     <>
-      {state.phase === 'hostedPage' ? (
+      {/* A closing sheet still holds the focus, so the page could not take input. */}
+      {state.phase === 'hostedPage' && sheetPhase === 'hidden' ? (
         <HostedPage link={state.link} onClose={closeHostedPage} />
       ) : (
         <ScrollScreen
@@ -76,12 +87,13 @@ export function PayoutSetupScreen({
         </ScrollScreen>
       )}
       <ReauthenticationSheet
-        isVisible={isSheetVisible}
+        isVisible={sheetPhase === 'visible'}
         title="Confirm it's you"
         message="Staff may share this phone, so we check before bank details change."
         confirmLabel="Continue"
         onConfirm={confirmChange}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={closeSheet}
+        onHidden={() => setSheetPhase('hidden')}
       />
     </>
   );
