@@ -47,6 +47,8 @@ def post_worker_init(worker: Any) -> None:
 
 worker_class = "gevent"
 worker_connections = 10_000
+# Longer than a client's idle timeout, so that no request races the connection's closing.
+keepalive = 15
 logger_class = JsonLogger
 control_socket_disable = True
 # TRUSTED_PROXY_COUNT alone decides which forwarded headers are believed.
