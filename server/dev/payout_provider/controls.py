@@ -12,6 +12,13 @@ from dev.payout_provider.webhooks import send_webhook
 from dev.vendors import get_account_id
 from nowtleft.api.schemas import RequestSchema
 from nowtleft.errors import ConflictError, NotFoundError
+from nowtleft.payouts.provider import PayoutOutcome
+
+PREVIOUS_STATUSES = {
+    PayoutOutcome.PAID: PayoutOutcome.PENDING,
+    PayoutOutcome.FAILED: PayoutOutcome.PENDING,
+    PayoutOutcome.RETURNED: PayoutOutcome.PAID,
+}
 
 blueprint = Blueprint("payout_provider_controls", __name__, url_prefix="/dev")
 
@@ -25,7 +32,7 @@ class OutcomeRequestSchema(VendorFilterSchema):
 
 
 class SettlementRequestSchema(RequestSchema):
-    status = fields.String(required=True, validate=validate.OneOf([Outcome.PAID, Outcome.FAILED]))
+    status = fields.String(required=True, validate=validate.OneOf(list(PREVIOUS_STATUSES)))
 
 
 @blueprint.get("/payout-outcome")
@@ -61,10 +68,11 @@ def settle_payout(body: dict[str, Any], payout_id: str) -> Record:
     payout = next((item for item in state.payouts.list_records() if item["id"] == payout_id), None)
     if payout is None:
         raise NotFoundError("payout")
-    if payout["status"] != Outcome.PENDING:
-        raise ConflictError("not_pending", f"The payout is already {payout['status']}.")
+    if payout["status"] != PREVIOUS_STATUSES[body["status"]]:
+        message = f"A {payout['status']} payout cannot become {body['status']}."
+        raise ConflictError("invalid_transition", message)
     payout["status"] = body["status"]
-    payout["failureReason"] = FAILURE_REASON if body["status"] == Outcome.FAILED else None
+    payout["failureReason"] = None if body["status"] == PayoutOutcome.PAID else FAILURE_REASON
     state.payouts.save_record(payout["idempotencyKey"], payout)
     send_webhook("payout.updated", payout)
     return payout

@@ -33,11 +33,13 @@ class PayoutAccount:
 
 
 class PayoutOutcome(StrEnum):
-    """PAID and FAILED are final."""
+    """FAILED and RETURNED are final. PAID can only become RETURNED."""
 
     PENDING = "pending"
     PAID = "paid"
     FAILED = "failed"
+    RETURNED = "returned"
+    """The vendor's bank sent the money back."""
 
 
 @dataclass(frozen=True)

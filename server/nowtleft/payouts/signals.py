@@ -3,7 +3,7 @@
 from blinker import Signal
 
 payout_status_reported = Signal(
-    "Sent with the Payout when a webhook reports it paid or failed. The same report can repeat."
+    "Sent with the Payout when a webhook reports its outcome. The same report can repeat."
 )
 
 bank_details_updated = Signal(

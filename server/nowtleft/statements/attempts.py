@@ -23,6 +23,13 @@ from nowtleft.statements.notifications import email_payout_failure, publish_stat
 from nowtleft.vendors.models import Vendor
 from nowtleft.vendors.service import lock_vendor
 
+STATUSES_BY_OUTCOME = {
+    PayoutOutcome.PENDING: PayoutState.PENDING,
+    PayoutOutcome.PAID: PayoutState.PAID,
+    PayoutOutcome.FAILED: PayoutState.FAILED,
+    PayoutOutcome.RETURNED: PayoutState.FAILED,
+}
+
 logger = logging.getLogger(__name__)
 
 
@@ -101,27 +108,35 @@ def record_outcome(
     provider_payout_id: str | None = None,
     failure_reason: str | None = None,
 ) -> None:
-    """Only the first final outcome counts, whether it came in a response or a webhook."""
+    """The first outcome stands, from a response or a webhook, unless a return follows PAID."""
     statement = attempt.statement
     vendor = lock_vendor(statement.vendor_id)
     db.session.refresh(statement)
     db.session.refresh(attempt)
-    if attempt.status != PayoutState.PENDING:
-        if outcome not in (PayoutOutcome.PENDING, attempt.status.value):
+    status = STATUSES_BY_OUTCOME[outcome]
+    is_return = outcome == PayoutOutcome.RETURNED and attempt.status == PayoutState.PAID
+    if attempt.status != PayoutState.PENDING and not is_return:
+        if status not in (PayoutState.PENDING, attempt.status):
             logger.error("attempt_id=%s is %s but reported %s", attempt.id, attempt.status, outcome)
         return
-    attempt.provider_payout_id = provider_payout_id
-    if outcome == PayoutOutcome.PENDING:
-        return
 
-    attempt.status = statement.status = PayoutState(outcome.value)
-    if outcome == PayoutOutcome.PAID:
+    attempt.provider_payout_id = provider_payout_id
+    attempt.status = statement.status = status
+    if status == PayoutState.PAID:
         statement.paid_at = get_now()
         publish_statement(statement)
-        return
+    elif status == PayoutState.FAILED:
+        record_failure(vendor, attempt, failure_reason)
+
+
+def record_failure(vendor: Vendor, attempt: PayoutAttempt, failure_reason: str | None) -> None:
+    statement = attempt.statement
+    statement.paid_at = None
     attempt.failure_reason = statement.failure_reason = failure_reason
-    if vendor.bank_details_version > attempt.bank_details_version:
-        # The update came while the attempt was pending, so no later signal would resend it.
+    if vendor.deleted_at:
+        logger.error("statement_id=%s is owed to deleted vendor_id=%s", statement.id, vendor.id)
+    elif vendor.bank_details_version > attempt.bank_details_version:
+        # The update came before the failure, so no later signal would resend the payout.
         resend_payout(vendor, statement)
     else:
         email_payout_failure(vendor, statement)

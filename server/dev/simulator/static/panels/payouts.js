@@ -6,23 +6,29 @@ import {
   pollList,
 } from '../simulator.js';
 
-const BADGES = {
-  paid: { label: 'Paid', tone: 'brand' },
-  failed: { label: 'Failed', tone: 'danger' },
-  pending: { label: 'Pending', tone: 'warning' },
+const STATUSES = {
+  pending: {
+    label: 'Pending',
+    tone: 'warning',
+    nextStatuses: ['paid', 'failed'],
+  },
+  paid: { label: 'Paid', tone: 'brand', nextStatuses: ['returned'] },
+  failed: { label: 'Failed', tone: 'danger', nextStatuses: [] },
+  returned: { label: 'Returned', tone: 'danger', nextStatuses: [] },
 };
 
 export default async function initPanel(root) {
   function renderPayout(payout) {
-    const badge = BADGES[payout.status];
+    const { label, tone, nextStatuses } = STATUSES[payout.status];
     const item = cloneTemplate(root, 'payout', {
       amount: formatPence(payout.amountPence),
       reference: payout.reference,
-      status: badge.label,
+      status: label,
     });
-    item.querySelector('.badge').classList.add(badge.tone);
-    item.querySelector('[data-actions]').hidden = payout.status !== 'pending';
+    item.querySelector('.badge').classList.add(tone);
+    item.querySelector('[data-actions]').hidden = nextStatuses.length === 0;
     for (const button of item.querySelectorAll('button')) {
+      button.hidden = !nextStatuses.includes(button.value);
       button.onclick = handleAction(root, async () => {
         const path = `/dev/payouts/${payout.id}/settle`;
         await callApi('POST', path, { status: button.value });

@@ -20,6 +20,7 @@
     <div class="row" data-actions>
       <button class="button secondary small" value="paid">Report paid</button>
       <button class="button danger small" value="failed">Report failed</button>
+      <button class="button danger small" value="returned">Report returned</button>
     </div>
   </li>
 </template>
