@@ -7,7 +7,7 @@ const POLL_INTERVAL_MS = 2000;
 
 const sockets = new Map();
 
-/** Carries `order:placed`, `chat:open`, `clock:changed` and `jobs:finished` between panels. */
+/** Carries `chat:open` and `clock:changed` between panels. */
 export const panelEvents = new EventTarget();
 
 /** `crypto.randomUUID` is missing when a phone opens this page over plain HTTP. */

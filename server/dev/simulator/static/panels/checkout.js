@@ -4,15 +4,14 @@ import {
   formatPence,
   formatTime,
   handleAction,
-  panelEvents,
   readForm,
   setFields,
 } from '../simulator.js';
 
 const DELIVERY_FEE_PENCE = 300;
 
-async function placeOrder(listing, values, liveToken) {
-  const order = await callApi('POST', '/platform/orders', {
+function placeOrder(listing, values, liveToken) {
+  return callApi('POST', '/platform/orders', {
     ...values,
     listingId: listing.id,
     quantity: Number(values.quantity),
@@ -20,8 +19,6 @@ async function placeOrder(listing, values, liveToken) {
     deliveryFeePence: values.fulfilment === 'delivery' ? DELIVERY_FEE_PENCE : 0,
     liveToken,
   });
-  panelEvents.dispatchEvent(new CustomEvent('order:placed', { detail: order }));
-  return order;
 }
 
 function describeOrder(order) {
