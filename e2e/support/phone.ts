@@ -14,8 +14,6 @@ import type { TestVendor } from './api';
 export const PREVIEW_URL = 'http://preview.localhost';
 // Gives access to the app's localStorage before the app starts.
 const BLANK_PAGE_PATH = '/blank';
-// The query cache is written to storage at most once a second.
-const CACHE_WRITE_DELAY_MS = 1200;
 const SOCKET_IO_EVENT_PREFIX = '42';
 
 /** An exact path such as `/orders`, or a pattern, without the query string. */
@@ -68,7 +66,7 @@ export class Phone {
 
   /** Launches the app again, keeping its storage. It also works offline. */
   async restart(): Promise<void> {
-    await this.page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+    await this.setAppState('background');
     await this.page.reload();
   }
 

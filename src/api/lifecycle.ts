@@ -6,6 +6,7 @@ import { SECOND_MS } from '@utils/time';
 import { probeServer } from './client';
 import { useConnectionStore } from './connectionStatus';
 import { queryClient } from './queryClient';
+import { flushQueryCache } from './queryPersistence';
 import { getSession, restoreSession, subscribeToVendorId } from './session';
 import { isSocketConnected, reconnectSocket, startSocket } from './socket';
 
@@ -28,7 +29,10 @@ function watchNetwork({ network }: Services): Unsubscribe {
 function watchAppState(): Unsubscribe {
   const subscription = AppState.addEventListener('change', appState => {
     focusManager.setFocused(appState !== 'background');
-    if (appState === 'active' && !isSocketConnected()) {
+    if (appState === 'background') {
+      // The system can suspend the process before the throttled write.
+      flushQueryCache();
+    } else if (appState === 'active' && !isSocketConnected()) {
       reconnectSocket();
     }
   });

@@ -1,4 +1,5 @@
 import { completeSignIn } from '@features/auth/hooks/useSignIn';
+import { setAppState } from '@testing/alertHarness';
 import { createVendor } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { startTestApi, stopTestApi } from '@testing/testApi';
@@ -32,6 +33,15 @@ it('restores the session and cache without a network', async () => {
 
   expect(getSession().vendorId).toBe('vendor-1');
   expect(queryClient.getQueryData(['dishes'])).toEqual(['Katsu curry']);
+});
+
+it('restores a change made just before the app went to the background', async () => {
+  queryClient.setQueryData(['dishes'], ['Pastry box']);
+  setAppState('background');
+
+  await restartOffline();
+
+  expect(queryClient.getQueryData(['dishes'])).toEqual(['Pastry box']);
 });
 
 it('restores the server clock offset without a network', async () => {
