@@ -43,3 +43,18 @@ export async function restartQueries(queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
+
+/**
+ * Refetches after possible changes. A first request that is in flight may predate
+ * them, so it is repeated when it ends; cancelling it would delay the first render.
+ */
+export async function invalidateAllQueries(): Promise<void> {
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    fetchStatus: 'fetching',
+    predicate: query => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({
+    predicate: query => loadingQueries.includes(query),
+  });
+}

@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { createVendor } from '@testing/factories';
 import { fakeSocket } from '@testing/fakeSocket';
 import { startTestApi } from '@testing/testApi';
@@ -47,6 +48,23 @@ it('invalidates cached data on connect', () => {
   fakeSocket.acceptHandshake();
 
   expect(queryClient.getQueryState(['orders']).isInvalidated).toBe(true);
+});
+
+it('repeats a first request that was in flight on connect', async () => {
+  const queryFn = jest
+    .fn()
+    .mockResolvedValueOnce([])
+    .mockResolvedValue(['order-1']);
+  const stopObserving = new QueryObserver(queryClient, {
+    queryKey: ['orders'],
+    queryFn,
+  }).subscribe(() => {});
+
+  fakeSocket.acceptHandshake();
+  await jest.advanceTimersByTimeAsync(0);
+  stopObserving();
+
+  expect(queryClient.getQueryData(['orders'])).toEqual(['order-1']);
 });
 
 it('signs out when the handshake is refused as unauthenticated', () => {

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@services/types';
 import { SECOND_MS } from '@utils/time';
 import { useConnectionStore } from './connectionStatus';
 import { createConnectionError } from './errors';
-import { queryClient } from './queryClient';
+import { invalidateAllQueries } from './queryClient';
 import { expireSession, getSession } from './session';
 import type { Schemas } from './types';
 
@@ -60,7 +60,7 @@ export function startSocket(): Unsubscribe {
     manualAttemptCount = 0;
     useConnectionStore.setState({ hasSocketFailed: false });
     // Events emitted while disconnected are not redelivered.
-    queryClient.invalidateQueries();
+    invalidateAllQueries();
   });
   socket.on('connect_error', error => {
     if (error.message === 'unauthenticated') {
