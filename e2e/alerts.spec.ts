@@ -4,9 +4,10 @@ import {
   markOrdersSeen,
 } from './support/alerts';
 import { getBubble, postMessage } from './support/chat';
+import { getButton } from './support/controls';
 import { createListing, placeOrder } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/listings';
+import { openDishes } from './support/listings';
 import { getOrderCard } from './support/orders';
 
 const POLL_TIMEOUT_MS = 20_000;
@@ -15,8 +16,8 @@ test('acceptance check 7: an arrival is pushed and shows the Arrived badge', asy
   phone,
   vendor,
   platformApi,
+  order,
 }) => {
-  const order = await placeOrder(platformApi, await createListing(vendor));
   await markOrdersSeen(vendor);
   const page = await phone.open(vendor);
   await expect(getOrderCard(page, order)).toBeVisible();
@@ -36,8 +37,8 @@ test('an order whose event is dropped still appears and alerts once', async ({
   phone,
   vendor,
   platformApi,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   const page = await phone.open(vendor);
   await expect(page.getByLabel('Still for sale: 5')).toBeVisible();
   phone.dropSocketEvents();
@@ -56,11 +57,10 @@ test('an order alerts on another screen, leaves Back usable and opens', async ({
   phone,
   vendor,
   platformApi,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   const page = await phone.open(vendor);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, /^Dishes/).click();
+  await openDishes(page);
 
   const order = await placeOrder(platformApi, listing);
 
@@ -112,8 +112,8 @@ test('a notification opens its chat from a cold start', async ({
   phone,
   vendor,
   platformApi,
+  order,
 }) => {
-  const order = await placeOrder(platformApi, await createListing(vendor));
   await postMessage(platformApi, order, 'Which door?');
   await phone.updateSettings({
     launchNotification: { kind: 'message', orderId: order.id },
@@ -128,8 +128,8 @@ test('an order notifies in the background while taking orders', async ({
   phone,
   vendor,
   platformApi,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   await phone.open(vendor);
   await expect
     .poll(() => phone.getRecords())
@@ -152,8 +152,8 @@ test('only the order that nobody has seen is emailed', async ({
   vendor,
   devApi,
   platformApi,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   const seenOrder = await placeOrder(platformApi, listing);
   const page = await phone.open(vendor);
   await expect(getAlertBanner(page)).toBeVisible();

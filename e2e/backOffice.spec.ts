@@ -1,6 +1,6 @@
-import { submitBankDetails } from './support/accounts';
 import type { TestVendor } from './support/api';
 import { expect, test } from './support/fixtures';
+import { setPayoutOutcome, submitBankDetails } from './support/money';
 
 async function getOnboardingUrl(vendor: TestVendor): Promise<string> {
   return (await vendor.api.post('/payouts/onboarding-link')).url;
@@ -52,10 +52,7 @@ test.describe('the payout stand-in', () => {
   });
 
   test('refuses a link during an outage', async ({ devApi, vendor }) => {
-    await devApi.post('/dev/payout-outcome', {
-      outcome: 'outage',
-      vendorId: vendor.id,
-    });
+    await setPayoutOutcome(devApi, vendor, 'outage');
 
     await expect(getOnboardingUrl(vendor)).rejects.toThrow(
       'payout_provider_unavailable',

@@ -7,15 +7,12 @@ import {
   postMessage,
   sendMessage,
 } from './support/chat';
-import { createListing, placeOrder } from './support/factories';
+import { getButton } from './support/controls';
 import { expect, test as base } from './support/fixtures';
-import { getButton } from './support/listings';
 import { getOrderCard } from './support/orders';
-import type { TestOrder } from './support/orders';
 
-const test = base.extend<{ order: TestOrder }>({
-  order: async ({ vendor, platformApi }, use) => {
-    const order = await placeOrder(platformApi, await createListing(vendor));
+const test = base.extend({
+  order: async ({ order, vendor }, use) => {
     await markOrdersSeen(vendor);
     await use(order);
   },

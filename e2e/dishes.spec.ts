@@ -1,6 +1,7 @@
+import { getButton } from './support/controls';
 import { createDish } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { getButton, openDishes } from './support/listings';
+import { openDishes } from './support/listings';
 
 async function fetchDishes(vendor) {
   return (await vendor.api.get('/dishes')).items;

@@ -1,8 +1,8 @@
+import { getButton } from './support/controls';
 import { createListing } from './support/factories';
 import { expect, test } from './support/fixtures';
 import {
   fetchListings,
-  getButton,
   getListingCard,
   openListings,
 } from './support/listings';

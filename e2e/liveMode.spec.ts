@@ -36,8 +36,8 @@ for (const fulfilment of ['collect', 'delivery']) {
     phone,
     secondPhone,
     vendor,
+    listing,
   }) => {
-    const listing = await createListing(vendor);
     const session = await createLiveSession(vendor, [listing]);
     const page = await phone.open(vendor);
     await openLiveModeScreen(page);
@@ -81,8 +81,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`the QR code in a ${colorScheme} screenshot decodes to the link`, async ({
     phone,
     vendor,
+    listing,
   }) => {
-    const listing = await createListing(vendor);
     const session = await createLiveSession(vendor, [listing]);
     const page = await phone.open(vendor);
     await page.emulateMedia({ colorScheme });

@@ -58,8 +58,8 @@ test('the simulator moves the clock and runs the job that ends a listing', async
   page,
   devApi,
   vendor,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   await page.goto(`${devApi.url}/dev`);
   const clockPanel = page.getByRole('region', { name: 'Clock' });
   await expect(clockPanel).toContainText('9 June 2027');

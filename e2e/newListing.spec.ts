@@ -1,9 +1,9 @@
+import { getButton } from './support/controls';
 import { createDish, createListing } from './support/factories';
 import { expect, START_TIME, test } from './support/fixtures';
 import {
   createYesterdayListings,
   fetchListings,
-  getButton,
   getListingCard,
   openListings,
   startCountingTaps,

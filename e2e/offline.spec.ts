@@ -1,12 +1,8 @@
 import { fetchMessageBodies, sendMessage } from './support/chat';
+import { getButton } from './support/controls';
 import { createListing, placeOrder } from './support/factories';
 import { expect, test as base } from './support/fixtures';
-import {
-  getButton,
-  getListingCard,
-  openDishes,
-  openListings,
-} from './support/listings';
+import { getListingCard, openDishes, openListings } from './support/listings';
 import {
   fetchTimeline,
   getOrderCard,
@@ -15,14 +11,12 @@ import {
   markReady,
   openOrder,
 } from './support/orders';
-import type { TestOrder } from './support/orders';
 
 const COLLECTED_TIMELINE = ['placed', 'ready', 'collected'];
 
-const test = base.extend<{ order: TestOrder }>({
+const test = base.extend({
   /** A new order that `phone` has loaded. Its window ends at 21:30. */
-  order: async ({ vendor, platformApi, phone }, use) => {
-    const order = await placeOrder(platformApi, await createListing(vendor));
+  order: async ({ order, vendor, phone }, use) => {
     const page = await phone.open(vendor);
     await expect(getOrderCard(page, order)).toBeVisible();
     await expect(page.getByLabel('Still for sale: 4')).toBeVisible();
@@ -49,65 +43,69 @@ test('orders, listings and dishes open on a cold start with no network', async (
   await expect(getButton(page, /^Katsu curry/)).toBeVisible();
 });
 
-test('offline actions survive a restart and arrive once, in order', async ({
-  page,
-  phone,
-  vendor,
-  platformApi,
-  order,
-}) => {
-  await phone.goOffline();
-  await markReady(page, order);
-  await markCollected(page, order);
-  await openOrder(page, order);
-  await getButton(page, 'Chat').click();
-  await sendMessage(page, 'Enjoy!');
-  await sendMessage(page, 'Best eaten tonight');
-  await phone.restart();
-  await expect(page.getByText('2 taps and 2 messages will send')).toBeVisible();
-  await expect(getOrderCard(page, order)).toContainText('Waiting to send');
-  await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
-  const answeredActions: string[] = [];
-  page.on('response', response => {
-    const action = response.url().match(/\/(ready|collected)$/)?.[1];
-    if (action && response.request().method() === 'POST') {
-      answeredActions.push(action);
-    }
+test.describe('an order that was handed over offline', () => {
+  test.beforeEach(async ({ page, phone, order }) => {
+    await phone.goOffline();
+    await markReady(page, order);
+    await markCollected(page, order);
   });
 
-  await phone.goOnline();
+  test('offline actions survive a restart and arrive once, in order', async ({
+    page,
+    phone,
+    vendor,
+    platformApi,
+    order,
+  }) => {
+    await openOrder(page, order);
+    await getButton(page, 'Chat').click();
+    await sendMessage(page, 'Enjoy!');
+    await sendMessage(page, 'Best eaten tonight');
+    await phone.restart();
+    await expect(
+      page.getByText('2 taps and 2 messages will send'),
+    ).toBeVisible();
+    await expect(getOrderCard(page, order)).toContainText('Waiting to send');
+    await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
+    const answeredActions: string[] = [];
+    page.on('response', response => {
+      const action = response.url().match(/\/(ready|collected)$/)?.[1];
+      if (action && response.request().method() === 'POST') {
+        answeredActions.push(action);
+      }
+    });
 
-  await expect(page.getByText('Offline.')).toBeHidden();
-  await expect.poll(() => answeredActions).toEqual(['ready', 'collected']);
-  expect(await fetchTimeline(vendor, order)).toEqual(COLLECTED_TIMELINE);
-  await expect
-    .poll(() => fetchMessageBodies(platformApi, order))
-    .toEqual(['Enjoy!', 'Best eaten tonight']);
-  await expect(page.getByText('Waiting to send')).toBeHidden();
-});
+    await phone.goOnline();
 
-test('a late replay corrects a no-show, and the vendor is paid', async ({
-  page,
-  phone,
-  vendor,
-  devApi,
-  order,
-}) => {
-  await phone.goOffline();
-  await markReady(page, order);
-  await markCollected(page, order);
-  await devApi.setClock('2027-06-09T22:30:00+01:00');
-  await devApi.runJobs();
-  expect(await fetchTimeline(vendor, order)).toEqual(['placed', 'no_show']);
+    await expect(page.getByText('Offline.')).toBeHidden();
+    await expect.poll(() => answeredActions).toEqual(['ready', 'collected']);
+    expect(await fetchTimeline(vendor, order)).toEqual(COLLECTED_TIMELINE);
+    await expect
+      .poll(() => fetchMessageBodies(platformApi, order))
+      .toEqual(['Enjoy!', 'Best eaten tonight']);
+    await expect(page.getByText('Waiting to send')).toBeHidden();
+  });
 
-  await phone.goOnline();
+  test('a late replay corrects a no-show, and the vendor is paid', async ({
+    page,
+    phone,
+    vendor,
+    devApi,
+    order,
+  }) => {
+    await devApi.setClock('2027-06-09T22:30:00+01:00');
+    await devApi.runJobs();
+    expect(await fetchTimeline(vendor, order)).toEqual(['placed', 'no_show']);
 
-  await expect
-    .poll(() => vendor.api.get(`/orders/${order.id}`))
-    .toMatchObject({ status: 'collected', payableAt: expect.any(String) });
-  await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
-  await openOrder(page, order);
-  await expect(page.getByText('No-show corrected')).toBeVisible();
+    await phone.goOnline();
+
+    await expect
+      .poll(() => vendor.api.get(`/orders/${order.id}`))
+      .toMatchObject({ status: 'collected', payableAt: expect.any(String) });
+    await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
+    await openOrder(page, order);
+    await expect(page.getByText('No-show corrected')).toBeVisible();
+  });
 });
 
 test('a refused replay is explained, and the next action still arrives', async ({

@@ -1,19 +1,15 @@
+import { enterEmailCode, requestEmailCode, signUp } from './support/accounts';
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { submitBankDetails } from './support/money';
 import {
-  approveReview,
   completeBusinessStep,
   completeHygieneStep,
-  enterEmailCode,
-  findReview,
   openCamera,
-  rejectReview,
-  requestEmailCode,
-  signUp,
   submitApplication,
-  submitBankDetails,
   takePhotos,
-} from './support/accounts';
-import { expect, test } from './support/fixtures';
-import { getButton } from './support/listings';
+} from './support/onboarding';
+import { approveReview, findReview, rejectReview } from './support/reviews';
 
 test('acceptance check 1: a new vendor is pending and cannot list', async ({
   phone,

@@ -1,11 +1,7 @@
+import { getButton, openTab } from './support/controls';
 import { createDish, createListing, placeOrder } from './support/factories';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getListingCard,
-  openListings,
-  startListing,
-} from './support/listings';
+import { getListingCard, openListings, startListing } from './support/listings';
 import {
   enterPickupCode,
   fetchTimeline,
@@ -34,7 +30,7 @@ test('a listing is posted, ordered nearby, handed over and earns', async ({
   await startListing(page, 'Steak pie');
   await getButton(page, 'Post 1 portion').click();
   await expect(getListingCard(page, 'Steak pie')).toBeVisible();
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await expect(page.getByText('Waiting for orders')).toBeVisible();
 
   await getButton(getListingItem(panel, 'Steak pie'), 'Order').click();
@@ -80,23 +76,23 @@ test("acceptance check 6: collecting with the code raises the day's earnings", a
   vendor,
   platformApi,
   phone,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   const order = await placeOrder(platformApi, listing, { quantity: 2 });
   const page = await phone.open(vendor);
   await expect(page.getByLabel('Earned today: £0.00')).toBeVisible();
 
   await markReady(page, order);
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await page.getByRole('radio', { name: 'Today' }).click();
   await expect(page.getByText('You earned today£0.00')).toBeVisible();
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
   await markCollected(page, order);
 
   await expect(getOrderCard(page, order)).toContainText('Collected');
   await expect(page.getByLabel('Earned today: £8.10')).toBeVisible();
   await expect(page.getByLabel('Meals saved: 2')).toBeVisible();
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await expect(page.getByText('You earned today£8.10')).toBeVisible();
 });
 
@@ -122,8 +118,8 @@ test('cancelling with Ran out ends the listing', async ({
   vendor,
   platformApi,
   phone,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   const page = await phone.open(vendor);
   await openOrder(page, await placeOrder(platformApi, listing));
 
@@ -142,9 +138,9 @@ test('a double tap does not reach the card that takes its place', async ({
   vendor,
   platformApi,
   phone,
+  listing,
+  order: first,
 }) => {
-  const listing = await createListing(vendor);
-  const first = await placeOrder(platformApi, listing);
   const second = await placeOrder(platformApi, listing, {
     customerInitial: 'M',
   });
@@ -165,9 +161,9 @@ test('a card slides into its new group', async ({
   vendor,
   platformApi,
   phone,
+  listing,
+  order,
 }) => {
-  const listing = await createListing(vendor);
-  const order = await placeOrder(platformApi, listing);
   await placeOrder(platformApi, listing, { customerInitial: 'M' });
   const page = await phone.open(vendor);
   await page.emulateMedia({ reducedMotion: 'no-preference' });
@@ -209,10 +205,9 @@ test("a rider's pickup moves the order to Done", async ({
 test("yesterday's order opens from the history", async ({
   vendor,
   devApi,
-  platformApi,
   phone,
+  order,
 }) => {
-  const order = await placeOrder(platformApi, await createListing(vendor));
   await vendor.api.post(`/orders/${order.id}/ready`);
   await devApi.setClock('2027-06-10T09:00:00+01:00');
   await devApi.runJobs();

@@ -1,14 +1,16 @@
+import { submitCredentials } from './support/accounts';
+import { openSettings, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('signs in with an email as pasted', async ({ phone, vendor }) => {
   const page = await phone.open();
   await page.getByRole('button', { name: 'Sign in' }).click();
 
-  await page
-    .getByLabel('Business email')
-    .fill(` ${vendor.email.toUpperCase()} `);
-  await page.getByLabel('Password', { exact: true }).fill(vendor.password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await submitCredentials(
+    page,
+    ` ${vendor.email.toUpperCase()} `,
+    vendor.password,
+  );
 
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 });
@@ -22,7 +24,7 @@ test('opens signed in after a restart with no network', async ({
   await phone.goOffline();
 
   await phone.restart();
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
 
   await expect(page.getByText(vendor.businessName).last()).toBeVisible();
   await expect(page.getByText('Offline.').last()).toBeVisible();
@@ -45,9 +47,7 @@ test('signing out revokes the token', async ({
   signedInPage: page,
   vendor,
 }) => {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Account' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await openSettings(page, 'Account', 'Sign out');
 
   await page
     .getByRole('dialog')

@@ -1,13 +1,8 @@
-import {
-  approveReview,
-  enterEmailCode,
-  openSettings,
-  signUp,
-  submitBankDetails,
-} from './support/accounts';
-import { createListing, placeOrder } from './support/factories';
+import { enterEmailCode, signUp } from './support/accounts';
+import { getButton, openSettings } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/listings';
+import { submitBankDetails } from './support/money';
+import { approveReview } from './support/reviews';
 
 test.describe('the update banner', () => {
   test.afterEach(({ devApi }) =>
@@ -82,12 +77,7 @@ test('changes bank details with an emailed code', async ({
   await expect(page.getByText('Bank details updated')).toBeVisible();
 });
 
-test('an open order blocks deletion', async ({
-  phone,
-  vendor,
-  platformApi,
-}) => {
-  const order = await placeOrder(platformApi, await createListing(vendor));
+test('an open order blocks deletion', async ({ phone, vendor, order }) => {
   await vendor.api.post(`/orders/${order.id}/ready`);
   const page = await phone.open(vendor);
 

@@ -5,10 +5,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 
 import { SERVER_DIRECTORY } from '../../dev/scripts/environment';
-import { approveReview } from '../support/accounts';
 import { ApiClient } from '../support/api';
 import type { TestVendor } from '../support/api';
 import { createListing, placeOrder } from '../support/factories';
+import { approveReview } from '../support/reviews';
 import { test } from './support/installation';
 import type { Installation } from './support/installation';
 import { VendorClient } from './support/vendorClient';

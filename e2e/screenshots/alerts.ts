@@ -1,12 +1,17 @@
 import { getAlertBanner, markOrdersSeen } from '../support/alerts';
 import { postMessage } from '../support/chat';
+import { getButton } from '../support/controls';
 import { createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/listings';
 import { openOrder } from '../support/orders';
 
-test('alert banners', async ({ phone, vendor, platformApi, capture }) => {
-  const listing = await createListing(vendor);
+test('alert banners', async ({
+  phone,
+  vendor,
+  platformApi,
+  capture,
+  listing,
+}) => {
   const order = await placeOrder(platformApi, listing, { quantity: 2 });
   const page = await phone.open(vendor);
   await expect(getAlertBanner(page)).toBeVisible();

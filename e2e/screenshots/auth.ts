@@ -1,19 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import {
   createEmailAddress,
   enterEmailCode,
   readEmailCode,
   requestEmailCode,
+  submitCredentials,
 } from '../support/accounts';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/listings';
-
-async function submitCredentials(page: Page, email: string, password: string) {
-  await page.getByLabel('Business email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
 
 test('welcome and sign in', async ({ phone, vendor, capture }) => {
   const page = await phone.open();

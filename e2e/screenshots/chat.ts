@@ -6,9 +6,9 @@ import {
   postMessage,
   sendMessage,
 } from '../support/chat';
+import { getButton } from '../support/controls';
 import { createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/listings';
 
 const MESSAGES_PATH = /\/messages$/;
 
@@ -18,8 +18,8 @@ test('a conversation', async ({
   devApi,
   platformApi,
   capture,
+  listing,
 }) => {
-  const listing = await createListing(vendor);
   const order = await placeOrder(platformApi, listing, { quantity: 2 });
   await markOrdersSeen(vendor);
   const page = await phone.open(vendor);
@@ -78,8 +78,7 @@ test('a delivery, loading and failing', async ({
   await capture('chat-delivery');
 });
 
-test('an error', async ({ phone, vendor, platformApi, capture }) => {
-  const order = await placeOrder(platformApi, await createListing(vendor));
+test('an error', async ({ phone, vendor, capture, order }) => {
   const page = await phone.open(vendor);
   await phone.failRequests('GET', MESSAGES_PATH);
   await openChat(page, order);

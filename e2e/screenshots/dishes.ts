@@ -1,10 +1,7 @@
+import { getButton } from '../support/controls';
 import { createDish, createListing } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import {
-  createYesterdayListings,
-  getButton,
-  openDishes,
-} from '../support/listings';
+import { createYesterdayListings, openDishes } from '../support/listings';
 
 test('dishes loading and empty', async ({ vendor, phone, capture }) => {
   const release = await phone.holdRequests('GET', '/dishes');

@@ -1,9 +1,9 @@
 import { markOrdersSeen } from '../support/alerts';
-import { createDish, createListing } from '../support/factories';
+import { getButton } from '../support/controls';
+import { createDish, createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import {
   createYesterdayListings,
-  getButton,
   getListingCard,
   openListings,
   startListing,
@@ -30,12 +30,7 @@ test('listings', async ({ vendor, devApi, platformApi, phone, capture }) => {
     if (soldCount === 0) {
       await vendor.api.delete(`/listings/${listing.id}`);
     } else {
-      await platformApi.post('/platform/orders', {
-        listingId: listing.id,
-        quantity: soldCount,
-        fulfilment: 'collect',
-        customerInitial: 'S',
-      });
+      await placeOrder(platformApi, listing, { quantity: soldCount });
     }
   }
   await markOrdersSeen(vendor);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { getButton, openTab } from '../support/controls';
 import { createListing } from '../support/factories';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/listings';
 import { NEXT_MONDAY, runJobsAt, sellOrder } from '../support/money';
 
 /** Each screen is opened from `tab` by pressing `buttons` in turn, and loads `path`. */
@@ -50,7 +50,7 @@ for (const [name, { tab, buttons, path }] of Object.entries(SCREENS)) {
     await sellOrder(platformApi, await createListing(vendor));
     await runJobsAt(devApi, NEXT_MONDAY);
     const page = await phone.open(vendor);
-    await page.getByRole('tab', { name: tab }).click();
+    await openTab(page, tab);
     for (const button of buttons.slice(0, -1)) {
       await getButton(page, button).click();
     }
@@ -102,7 +102,7 @@ test('recovery from a rendering error', async ({
   await page.route(`${stack.apiUrl}/sales/dishes?*`, route =>
     route.fulfill({ json: { items: [{}] } }),
   );
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await expect(page.getByText('Sorry, something broke')).toBeVisible();
   await capture('recovery');
 

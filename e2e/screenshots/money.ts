@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { PROJECT_ROOT } from '../../dev/scripts/environment';
+import { openTab } from '../support/controls';
 import { createDish, createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import {
@@ -40,7 +41,7 @@ test('sales', async ({ phone, vendor, devApi, platformApi, capture }) => {
     }
   }
   const page = await phone.open(vendor);
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await expect(page.getByText('20 sold · 16 unsold').first()).toBeVisible();
   await capture('sales');
   await capture('sales-full', { height: 1900 });
@@ -60,7 +61,7 @@ test('sales', async ({ phone, vendor, devApi, platformApi, capture }) => {
 });
 
 test('no sales yet', async ({ signedInPage: page, phone, capture }) => {
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await capture('sales-empty', { height: 1100 });
 
   await tapButton(page, 'Earlier weeks');
@@ -79,7 +80,7 @@ test('sales that do not load', async ({ phone, vendor, capture }) => {
   await phone.failRequests('GET', '/sales');
   const releaseRequests = await phone.holdRequests('GET', '/sales');
   const page = await phone.open(vendor);
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await capture('sales-loading');
 
   await releaseRequests();

@@ -1,15 +1,14 @@
+import { signUp } from '../support/accounts';
+import { getButton } from '../support/controls';
+import { expect, test } from '../support/fixtures';
 import {
-  approveReview,
   completeBusinessStep,
   completeHygieneStep,
   openCamera,
-  rejectReview,
-  signUp,
   submitApplication,
   takePhotos,
-} from '../support/accounts';
-import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/listings';
+} from '../support/onboarding';
+import { approveReview, rejectReview } from '../support/reviews';
 
 test('details and hygiene', async ({ phone, devApi, capture }) => {
   const page = await phone.open();

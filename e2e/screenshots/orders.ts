@@ -1,15 +1,17 @@
 import { markOrdersSeen } from '../support/alerts';
 import type { ApiClient, TestVendor } from '../support/api';
+import { openSettings, openTab } from '../support/controls';
 import { createDish, createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
+import { createLiveSession } from '../support/liveMode';
 import {
+  collectOrder,
   enterPickupCode,
   getOrderCard,
   markCollected,
   markReady,
   openOrder,
 } from '../support/orders';
-import type { TestOrder } from '../support/orders';
 
 const LONG_DISH_NAME =
   'Slow-braised Yorkshire beef and ale pie with buttered greens';
@@ -24,11 +26,6 @@ async function listDish(
     dishId,
     windowEnd: `2027-06-09T${windowEnd}:00+01:00`,
   });
-}
-
-async function collectOrder(vendor: TestVendor, { id, pickupCode }: TestOrder) {
-  await vendor.api.post(`/orders/${id}/ready`);
-  await vendor.api.post(`/orders/${id}/collected`, { pickupCode });
 }
 
 /** Places an order in each state that an evening's service has. */
@@ -49,7 +46,7 @@ async function arrangeOrders(vendor: TestVendor, platformApi: ApiClient) {
     { name: 'Pastry box', category: 'pastry', menuPricePence: 800 },
     '21:00',
   );
-  const { token } = await vendor.api.post('/live', { listingIds: [sushi.id] });
+  const { token } = await createLiveSession(vendor, [sushi]);
   const orders = {
     arrived: await placeOrder(platformApi, curry, { quantity: 2 }),
     delivery: await placeOrder(platformApi, sushi, {
@@ -137,13 +134,11 @@ test('offline orders', async ({ phone, vendor, platformApi, capture }) => {
   await phone.restart();
   await capture('orders-offline');
 
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Account' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await openSettings(page, 'Account', 'Sign out');
   await capture('orders-sign-out-pending');
   await page.getByRole('button', { name: 'Stay signed in' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  await openTab(page, 'Orders');
 
   await vendor.api.post(`/orders/${orders.arrived.id}/cancel`, {
     reason: 'Ran out',

@@ -4,8 +4,10 @@ import path from 'node:path';
 import type { Browser } from '@playwright/test';
 
 import { PROJECT_ROOT } from '../../dev/scripts/environment';
+import { submitCredentials } from '../support/accounts';
+import { getButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton, openListings, startListing } from '../support/listings';
+import { openListings, startListing } from '../support/listings';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'screenshots');
 const SUNDAY_EVENING = '2027-06-13T20:45:00+01:00';
@@ -56,9 +58,7 @@ test('the seeded kitchen', async ({
   );
   const page = await phone.open();
   await getButton(page, 'Sign in').click();
-  await page.getByLabel('Business email').fill(login.email);
-  await page.getByLabel('Password', { exact: true }).fill(login.password);
-  await getButton(page, 'Sign in').click();
+  await submitCredentials(page, login.email, login.password);
   await expect(getButton(page, 'Mark ready').first()).toBeVisible();
   await capture('seeded-orders');
 
@@ -71,11 +71,11 @@ test('the seeded kitchen', async ({
   await expect(page.getByText('Live now')).toBeVisible();
   await capture('seeded-listings');
 
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await expect(page.getByText('unsold').first()).toBeAttached();
   await capture('seeded-sales');
 
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await capture('seeded-more');
 
   await startListing(page, 'Matcha custard buns');

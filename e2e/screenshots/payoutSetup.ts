@@ -1,22 +1,20 @@
-import { openSettings, submitBankDetails } from '../support/accounts';
+import { getButton, openSettings } from '../support/controls';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/listings';
+import { setPayoutOutcome, submitBankDetails } from '../support/money';
 
 test('first setup', async ({ phone, devApi, capture }) => {
   const vendor = await devApi.createVendor({ payoutStatus: 'none' });
-  const setOutcome = (outcome: string) =>
-    devApi.post('/dev/payout-outcome', { outcome, vendorId: vendor.id });
   const page = await phone.open(vendor);
   const hostedPage = page.frameLocator('iframe');
   await openSettings(page, 'Account', 'Bank details');
   await capture('payout-setup');
 
-  await setOutcome('outage');
+  await setPayoutOutcome(devApi, vendor, 'outage');
   await getButton(page, 'Add bank details').click();
   await getButton(page, 'Try again').waitFor();
   await capture('payout-setup-outage');
 
-  await setOutcome('paid');
+  await setPayoutOutcome(devApi, vendor, 'paid');
   await getButton(page, 'Try again').click();
   await hostedPage.getByLabel('Sort code').waitFor();
   await capture('payout-setup-page');

@@ -1,8 +1,9 @@
-import { openSettings, rejectReview } from '../support/accounts';
 import { markOrdersSeen } from '../support/alerts';
-import { createListing, placeOrder } from '../support/factories';
+import { getButton, openSettings } from '../support/controls';
+import { placeOrder } from '../support/factories';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/listings';
+import { collectOrder } from '../support/orders';
+import { rejectReview } from '../support/reviews';
 
 const LONG_NAME =
   "Grön Kafé, O'Neill’s Delicatessen & Neighbourhood Sourdough Bakery of Headingley";
@@ -94,13 +95,16 @@ test('account', async ({ signedInPage: page, capture }) => {
   await capture('delete-account-confirm');
 });
 
-test('blocked deletion', async ({ phone, vendor, platformApi, capture }) => {
-  const listing = await createListing(vendor);
+test('blocked deletion', async ({
+  phone,
+  vendor,
+  platformApi,
+  capture,
+  listing,
+}) => {
   const openOrder = await placeOrder(platformApi, listing);
-  const { id, pickupCode } = await placeOrder(platformApi, listing);
   await vendor.api.post(`/orders/${openOrder.id}/ready`);
-  await vendor.api.post(`/orders/${id}/ready`);
-  await vendor.api.post(`/orders/${id}/collected`, { pickupCode });
+  await collectOrder(vendor, await placeOrder(platformApi, listing));
   await markOrdersSeen(vendor);
   const page = await phone.open(vendor);
   await openSettings(page, 'Account', 'Delete account');

@@ -1,18 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
-import type { FrameLocator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import type { ApiClient, DevApi } from './api';
-import { getButton } from './listings';
-
-const BUSINESS_DETAILS = {
-  'Business name': "Grön Kafé & O'Neill’s",
-  Cuisine: 'Swedish',
-  'Phone number': '+44 (0)113 496 0000',
-  'Trading address': '12 Kirkgate',
-  Postcode: 'ls16de',
-};
+import type { DevApi } from './api';
+import { getButton } from './controls';
 
 export function createEmailAddress(): string {
   return `chef-${randomUUID().slice(0, 8)}@example.com`;
@@ -63,99 +55,12 @@ export async function signUp(
   return email;
 }
 
-export async function completeBusinessStep(
+export async function submitCredentials(
   page: Page,
-  overrides: Partial<typeof BUSINESS_DETAILS> = {},
-): Promise<void> {
-  await page.getByRole('radio', { name: 'Leeds' }).click();
-  for (const [label, value] of Object.entries({
-    ...BUSINESS_DETAILS,
-    ...overrides,
-  })) {
-    await page.getByLabel(label).fill(value);
-  }
-  await getButton(page, 'Continue').click();
-}
-
-export async function completeHygieneStep(
-  page: Page,
-  registerId = '1234567',
-): Promise<void> {
-  await page.getByRole('radio', { name: '5, Very good' }).click();
-  await page.getByLabel('Register ID').fill(registerId);
-  await getButton(page, 'Continue').click();
-}
-
-export async function openCamera(page: Page): Promise<void> {
-  await getButton(page, 'Add photos').click();
-  await getButton(page, 'Take a photo').click();
-}
-
-export async function takePhotos(
-  page: Page,
-  photoCount: number,
-): Promise<void> {
-  await openCamera(page);
-  for (let index = 0; index < photoCount; index++) {
-    await getButton(page, 'Capture').click();
-  }
-  await getButton(page, 'Done').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-export async function submitApplication(page: Page): Promise<void> {
-  await completeBusinessStep(page);
-  await completeHygieneStep(page);
-  await takePhotos(page, 3);
-  await getButton(page, 'Send for review').click();
-  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
-}
-
-/** Returns the reviewer's view of the application or change from `email`. */
-export async function findReview(platformApi: ApiClient, email: string) {
-  const { items } = await platformApi.get('/platform/verifications?limit=100');
-  return items.find((review: { email: string }) => review.email === email);
-}
-
-export async function approveReview(
-  platformApi: ApiClient,
   email: string,
+  password: string,
 ): Promise<void> {
-  const { vendorId } = await findReview(platformApi, email);
-  await platformApi.post(`/platform/verifications/${vendorId}/approve`, {
-    lat: 53.7967,
-    lng: -1.5475,
-  });
-}
-
-export async function rejectReview(
-  platformApi: ApiClient,
-  email: string,
-  reason: string,
-): Promise<void> {
-  const { vendorId } = await findReview(platformApi, email);
-  await platformApi.post(`/platform/verifications/${vendorId}/reject`, {
-    reason,
-  });
-}
-
-/** Completes the payout stand-in's page. */
-export async function submitBankDetails(
-  hostedPage: Page | FrameLocator,
-): Promise<void> {
-  await hostedPage.getByLabel('Account holder').fill('Dill & Bay');
-  await hostedPage.getByLabel('Sort code').fill('12-34-56');
-  await hostedPage.getByLabel('Account number').fill('1234 5678');
-  await hostedPage.getByRole('button', { name: 'Save bank details' }).click();
-}
-
-/** Opens More, then presses the row that starts with each of `titles` in turn. */
-export async function openSettings(
-  page: Page,
-  ...titles: string[]
-): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  for (const title of titles) {
-    await getButton(page, new RegExp(`^${title}`)).click();
-  }
+  await page.getByLabel('Business email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
 }

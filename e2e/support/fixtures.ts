@@ -3,10 +3,14 @@ import fs from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import type { components } from '@api/schema';
+
 import { ApiClient, DevApi } from './api';
 import type { TestVendor } from './api';
 import { captureScreen } from './capture';
 import type { CaptureOptions } from './capture';
+import { createListing, placeOrder } from './factories';
+import type { TestOrder } from './orders';
 import { collectPageErrors } from './pageErrors';
 import { Phone } from './phone';
 import { Stack } from './stack';
@@ -20,6 +24,10 @@ interface TestFixtures {
   publicApi: ApiClient;
   /** A new approved Leeds vendor with active payouts and no dishes. */
   vendor: TestVendor;
+  /** 5 portions of a £9.00 katsu curry that `vendor` sells until 21:30. */
+  listing: components['schemas']['Listing'];
+  /** A new order of 1 portion of `listing`, for collection by Customer S. */
+  order: TestOrder;
   /** The phone that owns `page`. The app starts on `phone.open()`. */
   phone: Phone;
   secondPhone: Phone;
@@ -73,6 +81,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   publicApi: ({ stack }, use) => use(new ApiClient(stack.apiUrl)),
 
   vendor: async ({ devApi }, use) => use(await devApi.createVendor()),
+
+  listing: async ({ vendor }, use) => use(await createListing(vendor)),
+
+  order: async ({ platformApi, listing }, use) =>
+    use(await placeOrder(platformApi, listing)),
 
   pageErrors: async ({}, use) => {
     const errors: string[] = [];

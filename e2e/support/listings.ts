@@ -3,29 +3,22 @@ import type { Locator, Page } from '@playwright/test';
 import type { components } from '@api/schema';
 
 import type { DevApi, TestVendor } from './api';
+import { getButton, openSettings, openTab } from './controls';
 import { createDish, createListing } from './factories';
 import { START_TIME } from './fixtures';
 
 type Schemas = components['schemas'];
-
-export function getButton(
-  parent: Page | Locator,
-  name: string | RegExp,
-): Locator {
-  return parent.getByRole('button', { name, exact: true });
-}
 
 export function getListingCard(page: Page, dishName: string): Locator {
   return page.getByRole('group', { name: dishName, exact: true });
 }
 
 export async function openListings(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Listings' }).click();
+  await openTab(page, 'Listings');
 }
 
 export async function openDishes(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, /^Dishes/).click();
+  await openSettings(page, 'Dishes');
 }
 
 export async function startListing(

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { components } from '@api/schema';
 
 import type { TestVendor } from './api';
+import { openTab } from './controls';
 
 export function createLiveSession(
   vendor: TestVendor,
@@ -12,6 +13,6 @@ export function createLiveSession(
 }
 
 export async function openLiveModeScreen(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Listings' }).click();
+  await openTab(page, 'Listings');
   await page.getByRole('button', { name: 'Live mode' }).click();
 }

@@ -1,8 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 
 import type { components } from '@api/schema';
 
 import type { ApiClient, DevApi, TestVendor } from './api';
+import { openTab } from './controls';
 import { placeOrder } from './factories';
 
 type Schemas = components['schemas'];
@@ -30,7 +31,7 @@ export async function sellOrder(
 export async function setPayoutOutcome(
   devApi: DevApi,
   vendor: TestVendor,
-  outcome: 'paid' | 'pending' | 'failed',
+  outcome: 'paid' | 'pending' | 'failed' | 'outage',
 ): Promise<void> {
   await devApi.post('/dev/payout-outcome', { vendorId: vendor.id, outcome });
 }
@@ -41,11 +42,21 @@ export async function runJobsAt(devApi: DevApi, now: string): Promise<void> {
 }
 
 export async function openPayouts(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await page.getByRole('button', { name: 'Payouts & statements' }).click();
 }
 
 export async function openStatement(page: Page, period: string): Promise<void> {
   await openPayouts(page);
   await page.getByRole('button', { name: period }).click();
+}
+
+/** Completes the payout stand-in's page. */
+export async function submitBankDetails(
+  hostedPage: Page | FrameLocator,
+): Promise<void> {
+  await hostedPage.getByLabel('Account holder').fill('Dill & Bay');
+  await hostedPage.getByLabel('Sort code').fill('12-34-56');
+  await hostedPage.getByLabel('Account number').fill('1234 5678');
+  await hostedPage.getByRole('button', { name: 'Save bank details' }).click();
 }

@@ -67,3 +67,12 @@ export async function fetchTimeline(
   );
   return timeline.map(entry => entry.type);
 }
+
+/** Hands `order` over through the API, as another phone would. */
+export async function collectOrder(
+  vendor: TestVendor,
+  { id, pickupCode }: TestOrder,
+): Promise<void> {
+  await vendor.api.post(`/orders/${id}/ready`);
+  await vendor.api.post(`/orders/${id}/collected`, { pickupCode });
+}
