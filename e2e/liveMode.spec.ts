@@ -69,9 +69,11 @@ test('a checkout left open places no order once the link is closed', async ({
   ]);
   await page.goto(session.url);
   await page.getByRole('link', { name: 'Order Katsu curry' }).click();
+  const orderButton = page.getByRole('button', { name: 'Place order' });
+  await expect(orderButton).toBeVisible();
   await vendor.api.delete(`/live/${session.token}`);
 
-  await page.getByRole('button', { name: 'Place order' }).click();
+  await orderButton.click();
 
   await expect(page.getByRole('status')).toContainText('no longer available');
   expect((await vendor.api.get('/orders')).items).toEqual([]);

@@ -15,9 +15,16 @@ import {
 const COLLECTED_TIMELINE = ['placed', 'ready', 'collected'];
 
 const test = base.extend({
-  /** A new order that `phone` has loaded. Its window ends at 21:30. */
-  order: async ({ order, vendor, phone }, use) => {
-    const page = await phone.open(vendor);
+  /** The order, once `phone` has loaded it together with the listings and dishes. */
+  order: async ({ order, vendor, page, phone }, use) => {
+    // Orders shows nothing that depends on the dishes.
+    const dishesRequest = page.waitForEvent(
+      'requestfinished',
+      request =>
+        request.method() === 'GET' && request.url().includes('/dishes'),
+    );
+    await phone.open(vendor);
+    await dishesRequest;
     await expect(getOrderCard(page, order)).toBeVisible();
     await expect(page.getByLabel('Still for sale: 4')).toBeVisible();
     await use(order);

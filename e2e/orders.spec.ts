@@ -35,14 +35,13 @@ test('a listing is posted, ordered nearby, handed over and earns', async ({
 
   await getButton(getListingItem(panel, 'Steak pie'), 'Order').click();
   await getButton(panel, 'Place order').click();
+  const pickupCode = panel.getByTestId('pickup-code');
+  await expect(pickupCode).toBeVisible();
   await expect(getOrderGroup(page, 'New', 1)).toBeVisible();
 
   await getButton(page, 'Mark ready').click();
   await getButton(page, 'Mark collected').click();
-  await enterPickupCode(
-    page,
-    await panel.getByTestId('pickup-code').innerText(),
-  );
+  await enterPickupCode(page, await pickupCode.innerText());
 
   await expect(page.getByLabel('Earned today: £4.05')).toBeVisible();
   await expect

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { markOrdersSeen } from '../support/alerts';
 import {
   getBubble,
@@ -11,6 +13,11 @@ import { createListing, placeOrder } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 
 const MESSAGES_PATH = /\/messages$/;
+
+async function sendDeliveredMessage(page: Page, body: string): Promise<void> {
+  await sendMessage(page, body);
+  await expect(getBubble(page, body)).toContainText('Delivered');
+}
 
 test('a conversation', async ({
   phone,
@@ -32,14 +39,12 @@ test('a conversation', async ({
     order,
     'Hi, my bus is running late. Is ten to nine still OK?',
   );
-  await sendMessage(page, "No problem, we'll keep it for you.");
-  await expect(page.getByText('Delivered')).toBeVisible();
+  await sendDeliveredMessage(page, "No problem, we'll keep it for you.");
   await platformApi.post(`/platform/orders/${order.id}/messages/read`, {
     readerRole: 'customer',
   });
   await postMessage(platformApi, order, 'Thank you! Which door should I use?');
-  await sendMessage(page, 'Side door, by the market entrance.');
-  await expect(page.getByText('Delivered')).toBeVisible();
+  await sendDeliveredMessage(page, 'Side door, by the market entrance.');
   await capture('chat');
 
   await getComposer(page).fill('Turn left at the fishmonger. '.repeat(35));

@@ -1,5 +1,7 @@
+import { getButton } from '../support/controls';
 import { createDish, createListing } from '../support/factories';
 import { expect, test } from '../support/fixtures';
+import { getListingItem, openCustomerPanel } from '../support/simulator';
 
 test.use({
   viewport: { width: 1360, height: 900 },
@@ -8,13 +10,15 @@ test.use({
 });
 
 test('simulator', async ({ page, devApi, vendor }) => {
-  const dish = await createDish(vendor, { name: 'Parkin', category: 'bakery' });
+  const dish = await createDish(vendor, {
+    name: 'Fat rascal',
+    category: 'bakery',
+  });
   await createListing(vendor);
   await createListing(vendor, { dishId: dish.id });
-  await page.goto(`${devApi.url}/dev`);
-  const panel = page.getByRole('region', { name: 'Nearby customer' });
+  const panel = await openCustomerPanel(page, devApi.url, 'Leeds city centre');
 
-  await panel.getByRole('button', { name: 'Order' }).first().click();
+  await getButton(getListingItem(panel, dish.name), 'Order').click();
   await panel.getByRole('button', { name: 'Place order' }).click();
   await expect(panel.getByTestId('pickup-code')).toBeVisible();
   await page.screenshot({ path: 'screenshots/simulator-checkout.png' });

@@ -20,6 +20,11 @@ const SOCKET_IO_EVENT_PREFIX = '42';
 type PathMatcher = string | RegExp;
 type RemoveInterception = () => Promise<void>;
 
+/** Runs in the page. A request can be held for longer than the app's timeout. */
+function disableRequestTimeouts(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
 /** The app in its own browser context, with controls for the emulated device. */
 export class Phone {
   private readonly sockets = new Set<WebSocketRoute>();
@@ -148,6 +153,8 @@ export class Phone {
     method: string,
     pathMatcher: PathMatcher,
   ): Promise<RemoveInterception> {
+    await this.page.addInitScript(disableRequestTimeouts);
+    await this.page.evaluate(disableRequestTimeouts);
     const heldRoutes: Route[] = [];
     const stopHolding = await this.interceptRequests(
       method,
