@@ -9,7 +9,7 @@ const NEW_LISTING_BUTTON_SIZE = 68;
 const ICON_SIZE = 24;
 
 interface TabBarProps extends BottomTabBarProps {
-  onNewListingPress?: () => void;
+  onNewListingPress: () => void;
 }
 
 /** Renders each route's `title`, `tabBarIcon` and numeric `tabBarBadge` around the raised New listing button. */
@@ -82,15 +82,13 @@ export function TabBar({
         <View style={styles.tabGroup}>{tabs.slice(0, middleIndex)}</View>
         <View style={styles.tabGroup}>{tabs.slice(middleIndex)}</View>
       </View>
-      {onNewListingPress && (
-        <PressableScale
-          aria-label="New listing"
-          onPress={() => onNewListingPress()}
-          style={styles.newListingButton}
-        >
-          <Plus size={28} strokeWidth={2.25} color={colors.onAccent} />
-        </PressableScale>
-      )}
+      <PressableScale
+        aria-label="New listing"
+        onPress={() => onNewListingPress()}
+        style={styles.newListingButton}
+      >
+        <Plus size={28} strokeWidth={2.25} color={colors.onAccent} />
+      </PressableScale>
     </View>
   );
 }

@@ -22,7 +22,6 @@ export type ButtonVariant =
   | 'secondary'
   | 'outline'
   | 'danger'
-  | 'dangerSecondary'
   | 'text'
   | 'dangerText';
 
@@ -51,8 +50,6 @@ export function getButtonColors(
       return { foreground: colors.text, background: colors.surface };
     case 'danger':
       return { foreground: colors.onBrand, background: colors.dangerFill };
-    case 'dangerSecondary':
-      return tones.danger;
     case 'text':
       return { foreground: tones.brand.foreground, background: 'transparent' };
     case 'dangerText':

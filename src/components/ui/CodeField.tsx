@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { DigitBoxes, type DigitBoxesProps } from './DigitBoxes';
@@ -7,7 +7,6 @@ import { Field, type FieldProps } from './Field';
 interface CodeFieldProps
   extends Omit<FieldProps, 'children' | 'counter'>,
     Pick<DigitBoxesProps, 'value' | 'length'> {
-  ref?: Ref<TextInput>;
   /** Receives at most `length` digits; other typed or pasted characters are removed. */
   onChange: (code: string) => void;
   autoFocus?: boolean;
@@ -15,7 +14,6 @@ interface CodeFieldProps
 
 /** A one-time code input: digit boxes under a transparent text input, so paste and autofill work. */
 export function CodeField({
-  ref,
   value,
   length,
   onChange,
@@ -43,7 +41,6 @@ export function CodeField({
           />
         </View>
         <TextInput
-          ref={ref}
           aria-label={fieldProps.label}
           value={value}
           onChangeText={changeText}

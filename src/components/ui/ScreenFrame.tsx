@@ -11,7 +11,6 @@ export interface ScreenFrameProps {
   header?: ReactNode;
   /** Draws under a light status bar. The header or content then applies the top inset itself. */
   isUnderStatusBar?: boolean;
-  testID?: string;
   children: ReactNode;
 }
 
@@ -19,7 +18,6 @@ export interface ScreenFrameProps {
 export function ScreenFrame({
   header,
   isUnderStatusBar = false,
-  testID,
   children,
 }: ScreenFrameProps) {
   const styles = useStyles();
@@ -27,7 +25,6 @@ export function ScreenFrame({
 
   return (
     <View
-      testID={testID}
       style={[
         styles.page,
         { paddingLeft: left, paddingRight: right },

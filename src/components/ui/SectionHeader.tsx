@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { makeStyles } from '@app/theme';
@@ -9,16 +8,10 @@ import { Text } from './Text';
 interface SectionHeaderProps {
   title: string;
   count?: number;
-  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({
-  title,
-  count,
-  trailing,
-  style,
-}: SectionHeaderProps) {
+export function SectionHeader({ title, count, style }: SectionHeaderProps) {
   const styles = useStyles();
 
   return (
@@ -33,7 +26,6 @@ export function SectionHeader({
           </Text>
         </View>
       )}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Row>
   );
 }
@@ -49,5 +41,4 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceInset,
   },
-  trailing: { marginLeft: 'auto' },
 }));

@@ -22,7 +22,6 @@ interface StepperProps {
   onValuePress?: () => void;
   /** Keeps the buttons enabled at `min` and `max`, so that the caller can explain the limit. */
   onLimitPress?: (limit: Limit) => void;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,7 +35,6 @@ export function Stepper({
   formatValue = String,
   onValuePress,
   onLimitPress,
-  disabled = false,
   style,
 }: StepperProps) {
   const { colors } = useTheme();
@@ -55,11 +53,11 @@ export function Stepper({
     return (
       <PressableScale
         aria-label={`${isDecrease ? 'Decrease' : 'Increase'} ${label}`}
-        disabled={disabled || (isAtLimit && !onLimitPress)}
+        disabled={isAtLimit && !onLimitPress}
         onPress={() =>
           isAtLimit ? onLimitPress?.(limit) : onChange(nextValue)
         }
-        style={[styles.button, (disabled || isAtLimit) && styles.inactive]}
+        style={[styles.button, isAtLimit && styles.inactive]}
       >
         <Icon size={22} color={colors.text} />
       </PressableScale>
@@ -83,7 +81,6 @@ export function Stepper({
       {onValuePress ? (
         <PressableScale
           aria-label={`Edit ${label}, ${formattedValue}`}
-          disabled={disabled}
           onPress={onValuePress}
           style={styles.value}
         >

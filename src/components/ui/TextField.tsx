@@ -57,7 +57,6 @@ export function TextField({
           styles.box,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
-          inputProps.readOnly && styles.readOnly,
         ]}
       >
         {Icon && (
@@ -118,7 +117,6 @@ const useStyles = makeStyles(
     },
     focused: { borderColor: colors.brandBorder },
     invalid: { borderColor: tones.danger.foreground },
-    readOnly: { backgroundColor: colors.surfaceInset },
     leading: { paddingLeft: spacing.lg },
     input: {
       flex: 1,

@@ -55,7 +55,7 @@ export { SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';
 export { Text, type TextProps, type TextTone } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
-export { hideToast, showErrorToast, showSuccessToast } from './toast';
+export { showErrorToast, showSuccessToast } from './toast';
 export { ToastHost } from './ToastHost';
 export { useAnnouncement } from './useAnnouncement';
 export { useHardwareBack } from './useHardwareBack';
