@@ -17,6 +17,9 @@ import { startTestApi } from '@testing/testApi';
 import { App } from './App';
 import { ErrorBoundary } from './ErrorBoundary';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('explains a sign-out that the server caused', async () => {
   await renderApp();
 

@@ -15,7 +15,7 @@ export interface FakeServices extends Services {
   network: FakeNetwork;
 }
 
-function createFakeStorage(): KeyValueStorage {
+export function createFakeStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
     getItem: key => values.get(key) ?? null,

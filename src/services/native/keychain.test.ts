@@ -1,5 +1,5 @@
 import * as library from 'react-native-keychain';
-import { createMemoryStorage } from './__fixtures__/device';
+import { createFakeStorage } from '@testing/fakeServices';
 import { createKeychain } from './keychain';
 
 jest.mock('react-native-keychain', () => {
@@ -19,7 +19,7 @@ jest.mock('react-native-keychain', () => {
 });
 
 async function storeSecret() {
-  const storage = createMemoryStorage();
+  const storage = createFakeStorage();
   await createKeychain(storage).setSecret('token');
   return storage;
 }
@@ -33,7 +33,7 @@ it('returns the secret after a restart', async () => {
 it('erases the secret of an earlier installation', async () => {
   await storeSecret();
 
-  const secret = await createKeychain(createMemoryStorage()).getSecret();
+  const secret = await createKeychain(createFakeStorage()).getSecret();
 
   expect(secret).toBeNull();
   expect(await library.getGenericPassword()).toBe(false);

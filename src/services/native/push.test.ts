@@ -2,12 +2,8 @@ import {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native/jest-mock';
-import {
-  createMemoryStorage,
-  flushPromises,
-  loadNotifee,
-  setAppState,
-} from './__fixtures__/device';
+import { createFakeStorage } from '@testing/fakeServices';
+import { flushPromises, loadNotifee, setAppState } from './__fixtures__/device';
 
 const ALERT = {
   id: 'order-1',
@@ -22,7 +18,7 @@ function setUpPush(platform, apiLevel?) {
   const { notifee, nativeModule } = loadNotifee(platform, apiLevel);
   const onForegroundEvent = jest.spyOn(notifee, 'onForegroundEvent');
   const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
-  const push = require('./push').createPushService(createMemoryStorage());
+  const push = require('./push').createPushService(createFakeStorage());
   const createEmitter =
     spy =>
     (type, notification = NOTIFICATION) =>

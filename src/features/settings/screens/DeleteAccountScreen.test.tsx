@@ -14,6 +14,9 @@ async function openConfirmation() {
   return result;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it("signs out and erases the vendor's stored data", async () => {
   fakeApi.respond('delete', '/me');
   const { services } = await openConfirmation();

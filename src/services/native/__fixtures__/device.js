@@ -8,15 +8,6 @@ export function setAppState(state) {
   }
 }
 
-export function createMemoryStorage() {
-  const items = new Map();
-  return {
-    getItem: key => items.get(key) ?? null,
-    setItem: (key, value) => items.set(key, value),
-    removeItem: key => items.delete(key),
-  };
-}
-
 export function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }
