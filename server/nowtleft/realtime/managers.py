@@ -37,7 +37,8 @@ class RevokingManager(socketio.Manager):
                 RevokingManager.emit(self, *batched_event)
         elif event == CREDENTIAL_REVOKED_EVENT:
             self.disconnect_room(namespace, room)
-        else:
+        elif any(self.get_participants(namespace, room)):
+            # Every process gets every event, and the base class encodes it even for an empty room.
             super().emit(event, data, namespace, room, *args, **kwargs)
 
     def disconnect_room(self, namespace: str, room: str) -> None:
