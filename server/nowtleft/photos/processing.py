@@ -16,6 +16,8 @@ MAXIMUM_PHOTO_BYTES = MAXIMUM_PHOTO_MEGABYTES * 1024 * 1024
 MAXIMUM_MEGAPIXELS = 64
 OUTPUT_SIZE_PIXELS = 1280
 OUTPUT_QUALITY = 82
+REDUCING_GAP = 1.5
+"""With this value a 12-megapixel JPEG is decoded at half size. With the default of 2 it is not."""
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 
 register_heif_opener()
@@ -46,7 +48,7 @@ def convert_to_jpeg(stream: IO[bytes]) -> bytes:
     with Image.open(stream, formats=ACCEPTED_FORMATS) as source:
         if source.width * source.height > MAXIMUM_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"size={source.size} exceeds MAXIMUM_MEGAPIXELS")
-        source.thumbnail((OUTPUT_SIZE_PIXELS, OUTPUT_SIZE_PIXELS))
+        source.thumbnail((OUTPUT_SIZE_PIXELS, OUTPUT_SIZE_PIXELS), reducing_gap=REDUCING_GAP)
         upright = ImageOps.exif_transpose(source).convert("RGBA")
         # The colour profile is kept, since wide-gamut phone photos look washed out without it.
         color_profile = source.info.get("icc_profile") if source.mode == "RGB" else None
