@@ -20,7 +20,7 @@ import type {
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 180 * SECOND_MS;
-const PROBE_REQUEST = { method: 'get', url: '/me' };
+const PROBE_REQUEST = { method: 'get', url: '/me', timeout: 5 * SECOND_MS };
 
 interface RequestOptions<
   Method extends HttpMethod,
@@ -55,10 +55,10 @@ function updateServerAvailability(
   const isProbe = method === PROBE_REQUEST.method && url === PROBE_REQUEST.url;
   if (!isServerUnavailable(error)) {
     useConnectionStore.setState({ isServerAvailable: true });
-  } else if (error.status === null || isProbe) {
+  } else if (isProbe) {
     useConnectionStore.setState({ isServerAvailable: false });
   } else if (getSession() && useConnectionStore.getState().isServerAvailable) {
-    // A 5xx can be confined to one endpoint, which is not an outage.
+    // A timeout or a 5xx can be confined to one endpoint, which is not an outage.
     probeServer();
   }
 }

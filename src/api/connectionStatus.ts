@@ -5,7 +5,7 @@ type ConnectionStatus = 'connected' | 'reconnecting' | 'offline';
 
 interface ConnectionState {
   isNetworkOnline: boolean;
-  /** False after a request gets no response or the probe fails, until one is answered. */
+  /** False after the probe fails, until any request is answered. */
   isServerAvailable: boolean;
   /** True after a failed handshake, until one succeeds. */
   hasSocketFailed: boolean;

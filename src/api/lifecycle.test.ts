@@ -1,4 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
 import { createVendor } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { startTestApi } from '@testing/testApi';
@@ -27,7 +28,11 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-it('stays connected while only one endpoint returns 503', async () => {
+it.each([
+  ['returns 503', () => ({ status: 503 })],
+  ['times out', () => Promise.reject(new AxiosError('timeout', 'ETIMEDOUT'))],
+])('stays connected while only one endpoint %s', async (_, resolve) => {
+  fakeApi.respondRaw('get', '/cities', resolve);
   const statuses = new Set();
   const unsubscribe = useConnectionStore.subscribe(() =>
     statuses.add(getConnectionStatus()),
@@ -38,6 +43,15 @@ it('stays connected while only one endpoint returns 503', async () => {
   unsubscribe();
 
   expect([...statuses]).toEqual(['connected']);
+});
+
+it('goes offline when no endpoint responds', async () => {
+  fakeApi.setReachable(false);
+
+  stopObserving = observeCities();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getConnectionStatus()).toBe('offline');
 });
 
 describe('while every endpoint that needs the database returns 503', () => {
