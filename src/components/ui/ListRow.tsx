@@ -9,7 +9,7 @@ import { IconCircle, type IconCircleProps } from './IconCircle';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-export interface ListRowProps extends Omit<ViewProps, 'children'> {
+export interface ListRowProps extends ViewProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
@@ -25,6 +25,8 @@ export interface ListRowProps extends Omit<ViewProps, 'children'> {
   /** Defaults to true for a pressable row with no explicit `role`. */
   hasChevron?: boolean;
   disabled?: boolean;
+  /** Custom content under the title. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -39,6 +41,7 @@ export function ListRow({
   hasChevron,
   disabled,
   style,
+  children,
   ...viewProps
 }: ListRowProps) {
   const { colors } = useTheme();
@@ -60,6 +63,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && <Text tone="secondary">{subtitle}</Text>}
+        {children}
         {value !== undefined && isCompact && (
           <Text tone="secondary" tabular>
             {value}

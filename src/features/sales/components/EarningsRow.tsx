@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useIsCompactLayout, useTheme } from '@app/theme';
-import { PressableScale, Row, Text } from '@components/ui';
+import { useIsCompactLayout } from '@app/theme';
+import { ListRow, Text } from '@components/ui';
 import { formatPence } from '@utils/money';
 
 interface EarningsRowProps {
@@ -22,42 +21,29 @@ export function EarningsRow({
   onPress,
   children,
 }: EarningsRowProps) {
-  const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
-  const content = (
-    <>
-      {!isCompact && leading}
-      <Row stackWhenCompact gap="sm" style={styles.fill}>
-        <View style={styles.details}>
-          <Text variant="h4">{title}</Text>
-          {children}
-        </View>
-        <Text variant="h4" weight="bold" tabular>
-          {formatPence(netPence)}
-        </Text>
-      </Row>
-    </>
+  const amount = (
+    <Text variant="h4" weight="bold" tabular>
+      {formatPence(netPence)}
+    </Text>
   );
 
-  return onPress ? (
-    <PressableScale onPress={onPress} style={styles.row}>
-      {content}
-      <ChevronRight size={20} color={colors.textSecondary} />
-    </PressableScale>
-  ) : (
-    <View accessible style={styles.row}>
-      {content}
-    </View>
+  return (
+    <ListRow
+      accessible
+      title={title}
+      leading={!isCompact && leading}
+      trailing={!isCompact && amount}
+      onPress={onPress}
+    >
+      <View style={styles.details}>
+        {children}
+        {isCompact && amount}
+      </View>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  fill: { flex: 1 },
-  details: { flex: 1, alignItems: 'flex-start', gap: 3 },
+  details: { alignItems: 'flex-start', gap: 3, paddingTop: 3 },
 });
