@@ -4,14 +4,25 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import { ListingsScreen } from '@features/listings/screens/ListingsScreen';
+import { LiveModeButton } from '@features/liveMode/components/LiveModeButton';
 import { useNewOrderCount } from '@features/orders/hooks/useNewOrderCount';
 import { OrdersScreen } from '@features/orders/screens/OrdersScreen';
 import { SalesScreen } from '@features/sales/screens/SalesScreen';
 import { MoreScreen } from '@features/settings/screens/MoreScreen';
+import { PayoutsRow } from '@features/statements/components/PayoutsRow';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+// Composed here, because liveMode imports listings and statements imports sales.
+function ListingsTab() {
+  return <ListingsScreen headerAction={<LiveModeButton />} />;
+}
+
+function SalesTab() {
+  return <SalesScreen payoutsRow={<PayoutsRow />} />;
+}
 
 export function TabNavigator() {
   const newOrderCount = useNewOrderCount();
@@ -38,14 +49,14 @@ export function TabNavigator() {
       />
       <Tab.Screen
         name="Listings"
-        component={ListingsScreen}
+        component={ListingsTab}
         options={{
           tabBarIcon: ({ color, size }) => <Tag color={color} size={size} />,
         }}
       />
       <Tab.Screen
         name="Sales"
-        component={SalesScreen}
+        component={SalesTab}
         options={{
           tabBarIcon: ({ color, size }) => (
             <ChartColumn color={color} size={size} />

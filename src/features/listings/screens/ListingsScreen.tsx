@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { StatusBanners } from '@app/StatusBanners';
 import {
   EmptyState,
@@ -11,18 +12,21 @@ import {
   SkeletonList,
   TabHeader,
 } from '@components/ui';
-import { LiveModeButton } from '@features/liveMode/components/LiveModeButton';
 import { ListingGroups } from '../components/ListingGroups';
 import { YesterdayCard } from '../components/YesterdayCard';
 import { refetchListings, useTodayListings } from '../hooks/useListings';
 
-export function ListingsScreen() {
+interface ListingsScreenProps {
+  headerAction?: ReactNode;
+}
+
+export function ListingsScreen({ headerAction }: ListingsScreenProps) {
   const navigation = useNavigation();
   const query = useTodayListings();
 
   return (
     <ScrollScreen
-      header={<TabHeader title="Listings" trailing={<LiveModeButton />} />}
+      header={<TabHeader title="Listings" trailing={headerAction} />}
       onRefresh={refetchListings}
     >
       <StatusBanners />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useClock } from '@api/serverClock';
 import { StatusBanners } from '@app/StatusBanners';
 import {
@@ -11,7 +12,6 @@ import {
   SegmentedControl,
   TabHeader,
 } from '@components/ui';
-import { PayoutsRow } from '@features/statements/components/PayoutsRow';
 import { SalesReport, SalesReportSkeleton } from '../components/SalesReport';
 import { refreshSales, useSales } from '../hooks/useSales';
 
@@ -20,7 +20,12 @@ const PERIOD_OPTIONS = [
   { value: 'week', label: 'This week' },
 ];
 
-export function SalesScreen() {
+interface SalesScreenProps {
+  /** A `ListRow`, shown above Earlier weeks. */
+  payoutsRow?: ReactNode;
+}
+
+export function SalesScreen({ payoutsRow }: SalesScreenProps) {
   const navigation = useNavigation();
   const { today } = useClock();
   const query = useSales();
@@ -68,7 +73,7 @@ export function SalesScreen() {
             onSelectDate={selectDate}
           >
             <ListCard>
-              <PayoutsRow />
+              {payoutsRow}
               <ListRow
                 title="Earlier weeks"
                 icon={CalendarDays}
