@@ -11,6 +11,7 @@ import { formatTime, MINUTE_MS } from '@utils/time';
 import {
   calculateDuration,
   convertTimeOfDay,
+  findWindowError,
   resolveWindow,
 } from './collectionWindow';
 import type { WindowChoice } from './collectionWindow';
@@ -64,6 +65,17 @@ export function findPriceError(
   return pricePence < minimumPence || pricePence > maximumPence
     ? `Choose a price from ${formatPriceRange(menuPricePence)}.`
     : undefined;
+}
+
+export function findDraftError(
+  draft: ListingDraft,
+  now: Date,
+  clock: Clock,
+): string | undefined {
+  return (
+    findPriceError(draft.pricePence, draft.dish.menuPricePence) ??
+    findWindowError(resolveWindow(draft, now, clock), clock)
+  );
 }
 
 /** Repeats `listing` from now. A price that is now out of range becomes the default. */

@@ -2,11 +2,11 @@ import { notifyManager } from '@tanstack/react-query';
 import type { Listing } from '@api/endpoints/listings';
 import { queryClient } from '@api/queryClient';
 import { getServerNow } from '@api/serverClock';
+import { getCachedTodayListings } from '@features/listings/listingCache';
 import {
-  getCachedTodayListings,
+  getListingStatus,
   STATUS_INTERVAL_MS,
-} from '@features/listings/hooks/useListings';
-import { getListingStatus } from '@features/listings/listingStatus';
+} from '@features/listings/listingStatus';
 import type { Unsubscribe } from '@services/types';
 import { currentOrdersOptions } from './orderCache';
 import { isOrderOpen } from './orderStatus';

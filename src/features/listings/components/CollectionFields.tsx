@@ -15,7 +15,7 @@ import {
   isEndOfDay,
   resolveWindow,
 } from '../collectionWindow';
-import { STATUS_INTERVAL_MS } from '../hooks/useListings';
+import { STATUS_INTERVAL_MS } from '../listingStatus';
 import { useSheet } from '../hooks/useSheet';
 import { FULFILMENT_LABELS } from '../listingDraft';
 import type { DraftFieldsProps } from './draftFieldsProps';

@@ -9,14 +9,9 @@ import {
   Divider,
   PressableScale,
 } from '@components/ui';
-import {
-  describeWindow,
-  findWindowError,
-  isEndOfDay,
-  resolveWindow,
-} from '../collectionWindow';
-import { STATUS_INTERVAL_MS } from '../hooks/useListings';
-import { findPriceError } from '../listingDraft';
+import { describeWindow, isEndOfDay, resolveWindow } from '../collectionWindow';
+import { STATUS_INTERVAL_MS } from '../listingStatus';
+import { findDraftError } from '../listingDraft';
 import { PriceField, QuantityField } from './AmountFields';
 import { CollectionFields } from './CollectionFields';
 import { DescriptionField } from './DescriptionField';
@@ -35,9 +30,7 @@ export function DraftCard({ isIncluded, onToggle, ...fields }: DraftCardProps) {
   const now = useNow(STATUS_INTERVAL_MS);
   const [isExpanded, setIsExpanded] = useState(false);
   const window = resolveWindow(fields.draft, now, clock);
-  const error =
-    findPriceError(pricePence, dish.menuPricePence) ??
-    findWindowError(window, clock);
+  const error = findDraftError(fields.draft, now, clock);
   if (error && !isExpanded && !isEndOfDay(now, clock)) {
     setIsExpanded(true);
   }

@@ -6,7 +6,7 @@ import { Banner, Button, Row, Text } from '@components/ui';
 import { formatPence } from '@utils/money';
 import { formatCount } from '@utils/text';
 import { END_OF_DAY_MESSAGE, isEndOfDay } from '../collectionWindow';
-import { STATUS_INTERVAL_MS } from '../hooks/useListings';
+import { STATUS_INTERVAL_MS } from '../listingStatus';
 import { calculateMaxEarnings } from '../listingDraft';
 import type { ListingDraft } from '../listingDraft';
 import {

@@ -5,7 +5,7 @@ import { Button, FieldError, Sheet } from '@components/ui';
 import { useServices } from '@services/ServicesContext';
 import { formatTime } from '@utils/time';
 import { convertTimeOfDay, hasMinutePassed } from '../collectionWindow';
-import { STATUS_INTERVAL_MS } from '../hooks/useListings';
+import { STATUS_INTERVAL_MS } from '../listingStatus';
 
 export type WindowBoundary = 'start' | 'end';
 

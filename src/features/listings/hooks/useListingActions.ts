@@ -5,7 +5,7 @@ import { endListing, updateListing } from '@api/endpoints/listings';
 import type { Listing } from '@api/endpoints/listings';
 import { useDishes } from '@features/dishes/hooks/useDishes';
 import { copyListing } from '../listingDraft';
-import { cacheListing } from './useListings';
+import { cacheListing } from '../listingCache';
 
 export function useEndListing(): UseMutationResult<Listing, Error, string> {
   return useMutation({

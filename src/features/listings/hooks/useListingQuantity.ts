@@ -8,7 +8,7 @@ import { updateListing } from '@api/endpoints/listings';
 import type { Listing } from '@api/endpoints/listings';
 import { getErrorMessage, isTransientError } from '@api/errors';
 import { showErrorToast } from '@components/ui';
-import { cacheListing, refetchListings } from './useListings';
+import { cacheListing, refetchListings } from '../listingCache';
 
 const MAX_RETRY_COUNT = 3;
 

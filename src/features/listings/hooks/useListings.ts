@@ -3,23 +3,20 @@ import type {
   UseInfiniteQueryResult,
   UseQueryResult,
 } from '@tanstack/react-query';
-import { fetchDayListings, fetchPastListings } from '@api/endpoints/listings';
 import type { Listing } from '@api/endpoints/listings';
-import { createPagedListOptions, fetchAllPages } from '@api/pagination';
-import { queryClient } from '@api/queryClient';
-import { clockQueryOptions, useClock, useNow } from '@api/serverClock';
+import { useClock, useNow } from '@api/serverClock';
 import { useSessionTask } from '@api/sessionTask';
 import { subscribeToSocketEvent } from '@api/socket';
-import {
-  createVersionedListOptions,
-  upsertByVersion,
-} from '@api/versionedList';
 import type { Unsubscribe } from '@services/types';
 import { formatIsoDate, SECOND_MS } from '@utils/time';
-import { getListingStatus } from '../listingStatus';
+import {
+  cacheListing,
+  createDayOptions,
+  pastListingsOptions,
+} from '../listingCache';
+import { getListingStatus, STATUS_INTERVAL_MS } from '../listingStatus';
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
-export const STATUS_INTERVAL_MS = 5 * SECOND_MS;
 
 function sortNewestFirst(listings: Listing[]): Listing[] {
   return [...listings].sort(
@@ -29,32 +26,8 @@ function sortNewestFirst(listings: Listing[]): Listing[] {
   );
 }
 
-function createDayOptions(date: string) {
-  return createVersionedListOptions(['listings', 'day', date], () =>
-    fetchAllPages(cursor => fetchDayListings(date, cursor)),
-  );
-}
-
 function useDayListings(date: string): UseQueryResult<Listing[]> {
   return useQuery({ ...createDayOptions(date), select: sortNewestFirst });
-}
-
-export function cacheListing(listing: Listing): void {
-  const { queryKey } = createDayOptions(formatIsoDate(listing.windowEnd));
-  queryClient.setQueryData(queryKey, listings =>
-    upsertByVersion(listings, listing),
-  );
-}
-
-/** For code outside React. Empty until the listings have loaded. */
-export function getCachedTodayListings(): Listing[] {
-  const clock = queryClient.getQueryData(clockQueryOptions.queryKey);
-  const options = clock && createDayOptions(clock.today);
-  return (options && queryClient.getQueryData(options.queryKey)) ?? [];
-}
-
-export function refetchListings(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['listings'] });
 }
 
 /** Today's listings of every status, newest first. */
@@ -68,9 +41,7 @@ export function useYesterdayListings(): UseQueryResult<Listing[]> {
 }
 
 export function usePastListings(): UseInfiniteQueryResult<Listing[]> {
-  return useInfiniteQuery(
-    createPagedListOptions(['listings', 'past'], fetchPastListings),
-  );
+  return useInfiniteQuery(pastListingsOptions);
 }
 
 /** The listings that customers can order now. Empty until they have loaded. */

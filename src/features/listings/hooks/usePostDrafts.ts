@@ -9,10 +9,9 @@ import { getServerNow, useClock } from '@api/serverClock';
 import { showErrorToast, showSuccessToast } from '@components/ui';
 import { formatCount } from '@utils/text';
 import { formatTime } from '@utils/time';
-import { findWindowError, resolveWindow } from '../collectionWindow';
-import { createListingRequest, findPriceError } from '../listingDraft';
+import { createListingRequest, findDraftError } from '../listingDraft';
 import type { ListingDraft } from '../listingDraft';
-import { cacheListing } from './useListings';
+import { cacheListing } from '../listingCache';
 
 const ITEM_INDEX_PATTERN = /^items\.(\d+)\./;
 const COMPARED_FIELDS = [
@@ -106,9 +105,7 @@ export function usePostDrafts(onPosted: () => void): DraftPosting {
     }
     const now = getServerNow();
     for (const draft of drafts) {
-      const message =
-        findPriceError(draft.pricePence, draft.dish.menuPricePence) ??
-        findWindowError(resolveWindow(draft, now, clock), clock);
+      const message = findDraftError(draft, now, clock);
       if (message) {
         announceError(message, drafts.length > 1 ? draft : undefined);
         return;

@@ -14,7 +14,8 @@ import {
 } from '@components/ui';
 import { ListingGroups } from '../components/ListingGroups';
 import { YesterdayCard } from '../components/YesterdayCard';
-import { refetchListings, useTodayListings } from '../hooks/useListings';
+import { useTodayListings } from '../hooks/useListings';
+import { refetchListings } from '../listingCache';
 
 interface ListingsScreenProps {
   headerAction?: ReactNode;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { OfflineBanner } from '@app/OfflineBanner';
 import { AppBar, ScrollScreen, Switch } from '@components/ui';
 import type { SwitchProps } from '@components/ui';
-import { refetchListings } from '@features/listings/hooks/useListings';
+import { refetchListings } from '@features/listings/listingCache';
 import { refetchLiveSession } from '../hooks/useLiveSession';
 
 interface LiveModeFrameProps {

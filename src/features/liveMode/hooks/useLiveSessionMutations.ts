@@ -9,7 +9,7 @@ import type { LiveSession } from '@api/endpoints/live';
 import { getErrorMessage } from '@api/errors';
 import { getServerNow } from '@api/serverClock';
 import { showErrorToast, showSuccessToast } from '@components/ui';
-import { refetchListings } from '@features/listings/hooks/useListings';
+import { refetchListings } from '@features/listings/listingCache';
 import { formatCount } from '@utils/text';
 import { cacheLiveSession, refetchLiveSession } from './useLiveSession';
 
@@ -62,11 +62,7 @@ export function useCloseLiveSession(): UseMutationResult<
       showSuccessToast(
         'Live mode is off',
         session.orderCount > 0
-          ? `Your live brought in ${formatCount(
-              session.orderCount,
-              'order',
-              'orders',
-            )}.`
+          ? `Your live brought in ${formatCount(session.orderCount, 'order')}.`
           : undefined,
       );
     },

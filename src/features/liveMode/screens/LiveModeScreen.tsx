@@ -1,10 +1,10 @@
 import { useNow } from '@api/serverClock';
 import { QueryBoundary } from '@components/ui';
+import { useTodayListings } from '@features/listings/hooks/useListings';
 import {
+  getListingStatus,
   STATUS_INTERVAL_MS,
-  useTodayListings,
-} from '@features/listings/hooks/useListings';
-import { getListingStatus } from '@features/listings/listingStatus';
+} from '@features/listings/listingStatus';
 import { LiveModeFrame } from '../components/LiveModeFrame';
 import { LiveSetup } from '../components/LiveSetup';
 import { OpenLiveSession } from '../components/OpenLiveSession';

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { cancelOrder } from '@api/endpoints/orders';
 import type { CancelRequest, Order } from '@api/endpoints/orders';
-import { refetchListings } from '@features/listings/hooks/useListings';
+import { refetchListings } from '@features/listings/listingCache';
 import { cacheOrder, refetchOrders } from '../orderCache';
 
 /** Cancelling is never queued, because it changes the listing's stock. */

@@ -16,7 +16,7 @@ import {
 } from '@components/ui';
 import { useIsQueueDelayed } from '@features/actionQueue/hooks/useActionQueue';
 import { useVendor } from '@features/auth/hooks/useVendor';
-import { refetchListings } from '@features/listings/hooks/useListings';
+import { refetchListings } from '@features/listings/listingCache';
 import { EndedOrderCard } from '../components/EndedOrderCard';
 import { NoOpenOrders } from '../components/NoOpenOrders';
 import { OrderCard } from '../components/OrderCard';
