@@ -59,6 +59,13 @@
         outline: none;
       }
 
+      /* A covered screen keeps its layout on a phone. Without one, FlashList
+         measures every row as empty and mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* react-native-safe-area-context measures the insets on this element. */
       body > div[style*='safe-area-inset-top'] {
         padding: 47px 0 34px !important;
