@@ -72,13 +72,16 @@ export function useClock(): ServerClock {
 export function useNow(intervalMs: number): Date {
   const { offsetMs } = useClock();
   const [now, setNow] = useState(getServerNow);
+  const [appliedOffsetMs, setAppliedOffsetMs] = useState(offsetMs);
+  if (appliedOffsetMs !== offsetMs) {
+    setAppliedOffsetMs(offsetMs);
+    setNow(getServerNow());
+  }
 
   useEffect(() => {
-    const updateNow = (): void => setNow(new Date(Date.now() + offsetMs));
-    updateNow();
-    const timer = setInterval(updateNow, intervalMs);
+    const timer = setInterval(() => setNow(getServerNow()), intervalMs);
     return () => clearInterval(timer);
-  }, [intervalMs, offsetMs]);
+  }, [intervalMs]);
 
   return now;
 }

@@ -40,6 +40,7 @@ export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
 export { PullToRefresh } from './PullToRefresh';
 export { QueryBoundary } from './QueryBoundary';
+export { ReorderingList } from './ReorderingList';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { ScrollScreen } from './ScrollScreen';

@@ -31,8 +31,17 @@ export function useDishes(): UseQueryResult<Dish[]> {
   return useQuery({ ...dishesOptions, select: selectMenu });
 }
 
+/** Undefined if the dish is off the menu. Unlike `useDishes`, it sorts nothing. */
+export function useDish(dishId: string): Dish | undefined {
+  return useQuery({
+    ...dishesOptions,
+    select: dishes =>
+      dishes.find(({ id, archived }) => id === dishId && !archived),
+  }).data;
+}
+
 /** Keeps the menu loaded and current, so that New listing opens at once. */
 export function useDishSync(): void {
-  useDishes();
+  useQuery(dishesOptions);
   useSocketEvent('dish:update', cacheDish);
 }

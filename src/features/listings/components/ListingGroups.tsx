@@ -1,7 +1,7 @@
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { Listing } from '@api/endpoints/listings';
 import { useNow } from '@api/serverClock';
-import { SectionHeader } from '@components/ui';
+import { ReorderingList, SectionHeader } from '@components/ui';
 import { useSheet } from '../hooks/useSheet';
 import { getListingStatus, STATUS_INTERVAL_MS } from '../listingStatus';
 import { EndedListingCard } from './EndedListingCard';
@@ -14,41 +14,58 @@ const GROUPS = [
   { status: 'ended', title: 'Ended' },
 ] as const;
 
-export function ListingGroups({ listings }: { listings: Listing[] }) {
+type ListingRow =
+  | { type: 'header'; id: string; title: string; count: number }
+  | { type: Listing['status']; id: string; listing: Listing };
+
+/** Empty groups are omitted. */
+function createRows(listings: Listing[], now: Date): ListingRow[] {
+  return GROUPS.flatMap(({ status, title }): ListingRow[] => {
+    const rows = listings
+      .filter(listing => getListingStatus(listing, now) === status)
+      .map(listing => ({ type: status, id: listing.id, listing }));
+    return rows.length === 0
+      ? []
+      : [{ type: 'header', id: status, title, count: rows.length }, ...rows];
+  });
+}
+
+interface ListingGroupsProps
+  extends Omit<FlashListProps<ListingRow>, 'data' | 'renderItem'> {
+  listings: Listing[];
+}
+
+export function ListingGroups({ listings, ...listProps }: ListingGroupsProps) {
   const now = useNow(STATUS_INTERVAL_MS);
   const priceSheet = useSheet<Listing>();
   const endSheet = useSheet<Listing>();
 
-  // One flat array, so that a card keeps its identity when it changes group.
-  const rows = GROUPS.flatMap(({ status, title }) => {
-    const members = listings.filter(
-      listing => getListingStatus(listing, now) === status,
-    );
-    if (members.length === 0) {
-      return [];
+  function renderRow(row: ListingRow) {
+    if (row.type === 'header') {
+      return <SectionHeader title={row.title} count={row.count} />;
     }
-    return [
-      <SectionHeader key={status} title={title} count={members.length} />,
-      ...members.map(listing => (
-        <Animated.View key={listing.id} layout={LinearTransition}>
-          {status === 'ended' ? (
-            <EndedListingCard listing={listing} />
-          ) : (
-            <ListingCard
-              listing={listing}
-              now={now}
-              onReprice={priceSheet.open}
-              onEnd={endSheet.open}
-            />
-          )}
-        </Animated.View>
-      )),
-    ];
-  });
+    return row.type === 'ended' ? (
+      <EndedListingCard listing={row.listing} />
+    ) : (
+      <ListingCard
+        // A recycled card would keep another listing's pending quantity.
+        key={row.id}
+        listing={row.listing}
+        now={now}
+        onReprice={priceSheet.open}
+        onEnd={endSheet.open}
+      />
+    );
+  }
 
   return (
     <>
-      {rows}
+      <ReorderingList
+        rows={createRows(listings, now)}
+        getItemType={row => (row.type === 'sold_out' ? 'live' : row.type)}
+        renderItem={({ item }) => renderRow(item)}
+        {...listProps}
+      />
       {priceSheet.subject && (
         <RepriceSheet
           key={`price-${priceSheet.key}`}

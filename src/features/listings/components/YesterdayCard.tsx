@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Button, Card, Row, Text } from '@components/ui';
 import { useYesterdayDrafts } from '../hooks/useYesterdayDrafts';
 
-export function YesterdayCard() {
+export function YesterdayCard({ style }: { style?: StyleProp<ViewStyle> }) {
   const navigation = useNavigation();
   const drafts = useYesterdayDrafts();
   if (drafts.length === 0) {
@@ -11,7 +12,7 @@ export function YesterdayCard() {
   }
 
   return (
-    <Card tone="brand">
+    <Card tone="brand" style={style}>
       <Row stackWhenCompact>
         <View style={styles.text}>
           <Text variant="h4">Same as yesterday?</Text>

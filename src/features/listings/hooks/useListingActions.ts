@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { endListing, updateListing } from '@api/endpoints/listings';
 import type { Listing } from '@api/endpoints/listings';
-import { useDishes } from '@features/dishes/hooks/useDishes';
+import { useDish } from '@features/dishes/hooks/useDishes';
 import { copyListing } from '../listingDraft';
 import { cacheListing } from '../listingCache';
 
@@ -26,7 +26,7 @@ export function useRepriceListing(
 /** Opens New listing with a copy of `listing`. Undefined if its dish is off the menu. */
 export function useListAgain(listing: Listing): (() => void) | undefined {
   const navigation = useNavigation();
-  const dish = useDishes().data?.find(({ id }) => id === listing.dishId);
+  const dish = useDish(listing.dishId);
   return (
     dish &&
     (() =>

@@ -25,6 +25,17 @@ it('shows a listing as ended from windowEnd, before the server ends it', async (
   expect(screen.getByRole('heading', { name: 'Ended' })).toBeOnTheScreen();
 });
 
+it('mounts only the cards near the screen', async () => {
+  const items = Array.from({ length: 100 }, (_, index) =>
+    createListing({ id: `listing-${index}` }),
+  );
+  fakeApi.respond('get', '/listings', { items, nextCursor: null });
+
+  await renderWithProviders(ListingsScreen);
+
+  expect((await screen.findAllByText('Katsu curry')).length).toBeLessThan(30);
+});
+
 it('explains why the quantity cannot go below the sold count', async () => {
   await renderListing({ quantity: 4, soldCount: 4, status: 'sold_out' });
 
