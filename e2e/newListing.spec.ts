@@ -201,6 +201,29 @@ test('posting offline keeps the draft for when the connection returns', async ({
   );
 });
 
+test('a draft that could not be posted survives a restart', async ({
+  vendor,
+  phone,
+}) => {
+  await createDish(vendor);
+  const page = await phone.open(vendor);
+  await startListing(page, 'Katsu curry');
+  await getButton(page, 'Increase portions').click();
+  await phone.goOffline();
+  await getButton(page, 'Post 2 portions').click();
+  await expect(page.getByText('Your draft is still here.')).toBeVisible();
+
+  await phone.goOnline();
+  await phone.restart();
+  await getButton(page, 'New listing').click();
+
+  await expect(page.getByText('We kept your draft.')).toBeVisible();
+  await getButton(page, 'Post 2 portions').click();
+  await expect(getListingCard(page, 'Katsu curry')).toContainText(
+    '0 of 2 sold',
+  );
+});
+
 test('posting again after a lost response creates one listing', async ({
   vendor,
   phone,

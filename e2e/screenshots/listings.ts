@@ -160,6 +160,17 @@ test('posting', async ({ vendor, phone, capture }) => {
   await capture('listings-posted');
 });
 
+test('restored draft', async ({ vendor, phone, capture }) => {
+  await createDish(vendor);
+  const page = await phone.open(vendor);
+  await startListing(page, 'Katsu curry');
+  await getButton(page, 'Increase portions').click();
+  await phone.restart();
+  await getButton(page, 'New listing').click();
+  await expect(page.getByText('We kept your draft.')).toBeVisible();
+  await capture('new-listing-restored');
+});
+
 test('end of day', async ({ vendor, devApi, phone, capture }) => {
   await createDish(vendor, { name: LONG_NAME, menuPricePence: 50_000 });
   await devApi.setClock('2027-06-09T23:50:00+01:00');

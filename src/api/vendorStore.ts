@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { StoreApi, UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { getServices } from '@services/registry';
-import { getSession, subscribeToVendorId } from './session';
+import { getSession, subscribeToVendorId, useSessionStore } from './session';
 
 // Declared here because Metro evaluates a module on first use, so a store can
 // have persisted state without having been created in this process.
@@ -11,12 +11,18 @@ const STORE_NAMES = [
   'alert-history',
   'chat-drafts',
   'keep-open-reminder',
+  'listing-draft',
   'onboarding-draft',
 ] as const;
 
+type StoreName = (typeof STORE_NAMES)[number];
+
+/** Erased when the vendor signs out, though not after a 401. */
+const SESSION_STORE_NAMES: StoreName[] = ['listing-draft'];
+
 interface VendorStoreOptions<State> {
   /** Prefix of the storage key. Changing it loses the stored data. */
-  name: (typeof STORE_NAMES)[number];
+  name: StoreName;
   /** Version of the stored format. Incrementing it requires `migrate`. */
   version: number;
   /** JSON-serialisable data. Actions are functions that call `setState`. */
@@ -36,7 +42,8 @@ const nullStorage = {
 
 /**
  * Creates a store that holds the signed-in vendor's persisted state. The state
- * is loaded synchronously on sign-in, and stays in storage after sign-out.
+ * is loaded synchronously on sign-in, and stays in storage after sign-out
+ * unless `name` is in `SESSION_STORE_NAMES`.
  */
 export function createVendorStore<State extends object>({
   name,
@@ -72,9 +79,18 @@ export function createVendorStore<State extends object>({
   return store;
 }
 
-/** Removes the persisted state of every store for a signed-out `vendorId`. */
-export function eraseVendorStores(vendorId: string): void {
-  STORE_NAMES.forEach(name =>
+/** Removes the persisted state of the named stores for a signed-out `vendorId`. */
+export function eraseVendorStores(
+  vendorId: string,
+  names: readonly StoreName[] = STORE_NAMES,
+): void {
+  names.forEach(name =>
     getServices().storage.removeItem(getStorageKey(name, vendorId)),
   );
 }
+
+useSessionStore.subscribe(({ status }, { session }) => {
+  if (status === 'signedOut' && session) {
+    eraseVendorStores(session.vendorId, SESSION_STORE_NAMES);
+  }
+});

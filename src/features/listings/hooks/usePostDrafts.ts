@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { nanoid } from 'nanoid';
 import { useRef, useState } from 'react';
 import { postListings } from '@api/endpoints/listings';
 import type { Listing, ListingRequest } from '@api/endpoints/listings';
 import { ApiError, getErrorMessage, isRefusal } from '@api/errors';
 import { queryClient } from '@api/queryClient';
 import { getServerNow, useClock } from '@api/serverClock';
+import type { LeaveGuard } from '@components/forms/useLeaveGuard';
 import { showErrorToast, showSuccessToast } from '@components/ui';
 import { formatCount } from '@utils/text';
 import { formatTime } from '@utils/time';
@@ -23,7 +23,8 @@ const COMPARED_FIELDS = [
 
 interface DraftPosting {
   isPosting: boolean;
-  post(drafts: ListingDraft[]): Promise<void>;
+  /** Resolves to true once the server has the listings. */
+  post(drafts: ListingDraft[]): Promise<boolean>;
 }
 
 function matchesRequests(
@@ -84,13 +85,15 @@ function handleFailure(error: unknown, drafts: ListingDraft[]): void {
 }
 
 /**
- * Posts drafts and returns to Listings, calling `onPosted` first. Every attempt
- * from one screen has the same idempotency key, so at most one takes effect.
+ * Posts drafts and returns to Listings. Every attempt sends `idempotencyKey`,
+ * so at most one takes effect.
  */
-export function usePostDrafts(onPosted: () => void): DraftPosting {
+export function usePostDrafts(
+  guard: LeaveGuard,
+  idempotencyKey: string,
+): DraftPosting {
   const navigation = useNavigation();
   const clock = useClock();
-  const [idempotencyKey] = useState(() => nanoid());
   const [isPosting, setIsPosting] = useState(false);
   const isPostingRef = useRef(false);
 
@@ -99,16 +102,16 @@ export function usePostDrafts(onPosted: () => void): DraftPosting {
     setIsPosting(value);
   }
 
-  async function post(drafts: ListingDraft[]): Promise<void> {
+  async function post(drafts: ListingDraft[]): Promise<boolean> {
     if (isPostingRef.current) {
-      return;
+      return false;
     }
     const now = getServerNow();
     for (const draft of drafts) {
       const message = findDraftError(draft, now, clock);
       if (message) {
         announceError(message, drafts.length > 1 ? draft : undefined);
-        return;
+        return false;
       }
     }
 
@@ -120,16 +123,20 @@ export function usePostDrafts(onPosted: () => void): DraftPosting {
       const listings = await postListings(requests, idempotencyKey);
       listings.forEach(cacheListing);
       announceResult(listings, requests);
-      if (navigation.isFocused()) {
-        // The form stays busy while the screen closes.
-        onPosted();
-        navigation.navigate('Tabs', { screen: 'Listings' }, { pop: true });
-        return;
-      }
     } catch (error) {
       handleFailure(error, drafts);
+      updateIsPosting(false);
+      return false;
     }
-    updateIsPosting(false);
+
+    // The form stays busy while the screen closes.
+    if (navigation.isFocused()) {
+      guard.allowLeave();
+      navigation.navigate('Tabs', { screen: 'Listings' }, { pop: true });
+    } else {
+      guard.closeScreen();
+    }
+    return true;
   }
 
   return { isPosting, post };

@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { navigationRef } from '@app/navigation/navigationRef';
 import { createClock, createDish, createListing } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { renderWithProviders } from '@testing/renderWithProviders';
 import { pressButton } from '@testing/userActions';
+import { loadDraft } from '../draftStore';
 import { NewListingScreen } from './NewListingScreen';
 
 async function renderScreen(
@@ -79,4 +81,43 @@ it('asks before discarding an edited draft', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('erases the stored draft when it is discarded', async () => {
+  await renderScreen([createDish()]);
+  await pressButton('Increase portions');
+  await pressButton('Close');
+
+  await pressButton('Discard changes');
+
+  expect(loadDraft([createDish()], createClock())).toBeUndefined();
+});
+
+it('erases the stored draft when it is posted', async () => {
+  await renderScreen([createDish()]);
+  const listing = createListing({ quantity: 2 });
+  fakeApi.respond('post', '/listings', listing);
+  await pressButton('Increase portions');
+
+  await pressButton('Post 2 portions');
+  await screen.findByText('Posted');
+
+  expect(loadDraft([createDish()], createClock())).toBeUndefined();
+});
+
+it('closes when a post succeeds while another screen covers it', async () => {
+  await renderScreen([createDish()]);
+  let sendResponse;
+  const response = new Promise(resolve => (sendResponse = resolve));
+  fakeApi.respond('post', '/listings', () => response);
+  await pressButton('Post 1 portion');
+  await act(async () => navigationRef.navigate('Previous'));
+
+  sendResponse(createListing({ quantity: 1 }));
+  await screen.findByText('Posted');
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual([
+    'Previous',
+    'Previous',
+  ]);
 });

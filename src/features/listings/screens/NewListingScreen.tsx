@@ -1,9 +1,8 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PrivateScreenProps } from '@app/navigation/routes';
 import { spacing } from '@app/theme';
-import { DiscardChangesSheet, useLeaveGuard } from '@components/forms';
+import { DiscardChangesSheet } from '@components/forms';
 import {
   AppBar,
   Banner,
@@ -13,7 +12,6 @@ import {
   ScrollScreen,
 } from '@components/ui';
 import { useVendor } from '@features/auth/hooks/useVendor';
-import { useDishes } from '@features/dishes/hooks/useDishes';
 import { formatTime } from '@utils/time';
 import { PriceField, QuantityField } from '../components/AmountFields';
 import { CollectionFields } from '../components/CollectionFields';
@@ -23,9 +21,7 @@ import { ListingBlocker } from '../components/ListingBlocker';
 import { PostFooter } from '../components/PostFooter';
 import { TapBlocker } from '../components/TapBlocker';
 import { useLiveListings } from '../hooks/useListings';
-import { usePostDrafts } from '../hooks/usePostDrafts';
-import { createDraft } from '../listingDraft';
-import type { DraftEdits } from '../listingDraft';
+import { useNewListingForm } from '../hooks/useNewListingForm';
 
 function AlreadyLiveNotice({ dishId }: { dishId: string }) {
   const listing = useLiveListings().find(live => live.dishId === dishId);
@@ -42,26 +38,11 @@ function AlreadyLiveNotice({ dishId }: { dishId: string }) {
   );
 }
 
-export function NewListingScreen({
-  navigation,
-  route,
-}: PrivateScreenProps<'NewListing'>) {
+export function NewListingScreen(props: PrivateScreenProps<'NewListing'>) {
+  const { navigation } = props;
   const vendor = useVendor();
-  const { data: dishes = [] } = useDishes();
-  // The dish from the grid, the dish form or List again. The strip can override it.
-  const { dishId: firstDishId, edits: copiedEdits } = route.params ?? {};
-  const [stripDishId, setStripDishId] = useState<string>();
-  const [editsByDishId, setEditsByDishId] = useState<
-    Record<string, DraftEdits>
-  >({});
-  const guard = useLeaveGuard(Object.keys(editsByDishId).length > 0);
-  const { isPosting, post } = usePostDrafts(guard.allowLeave);
-  const dish = dishes.find(({ id }) => id === (stripDishId ?? firstDishId));
-
-  function selectFirstDish(dishId: string | undefined): void {
-    setStripDishId(undefined);
-    navigation.setParams({ dishId, edits: undefined });
-  }
+  const form = useNewListingForm(props);
+  const { draft, firstDishId, isPosting, selectFirstDish } = form;
 
   function renderStep() {
     const header = (
@@ -69,7 +50,7 @@ export function NewListingScreen({
         title="New listing"
         leading="close"
         trailing={
-          dish &&
+          draft &&
           !vendor.listingBlocker && (
             <IconButton
               icon={LayoutGrid}
@@ -83,7 +64,7 @@ export function NewListingScreen({
     if (vendor.listingBlocker) {
       return <ListingBlocker header={header} vendor={vendor} />;
     }
-    if (!dish || !firstDishId) {
+    if (!draft || !firstDishId) {
       return (
         <DishGrid
           header={header}
@@ -96,17 +77,7 @@ export function NewListingScreen({
       );
     }
 
-    const edits =
-      editsByDishId[dish.id] ?? (dish.id === firstDishId ? copiedEdits : {});
-    const draft = createDraft(dish, edits);
-    const fields = {
-      draft,
-      onChange: (changes: DraftEdits) =>
-        setEditsByDishId({
-          ...editsByDishId,
-          [dish.id]: { ...edits, ...changes },
-        }),
-    };
+    const fields = { draft, onChange: form.editDraft };
     return (
       <ScrollScreen
         header={header}
@@ -114,17 +85,24 @@ export function NewListingScreen({
           <PostFooter
             drafts={[draft]}
             isPosting={isPosting}
-            onPost={() => post([draft])}
+            onPost={form.postDraft}
           />
         }
       >
         <DishStrip
-          dishes={dishes}
+          dishes={form.dishes}
           firstDishId={firstDishId}
-          selectedDishId={dish.id}
-          onSelect={setStripDishId}
+          selectedDishId={draft.dish.id}
+          onSelect={form.selectStripDish}
         />
-        {!isPosting && <AlreadyLiveNotice dishId={dish.id} />}
+        {form.isRestored && (
+          <Banner
+            tone="info"
+            title="We kept your draft."
+            message="Check it before you post."
+          />
+        )}
+        {!isPosting && <AlreadyLiveNotice dishId={draft.dish.id} />}
         <Card style={styles.fields}>
           <QuantityField {...fields} />
           <Divider />
@@ -144,7 +122,7 @@ export function NewListingScreen({
     <>
       {renderStep()}
       <TapBlocker key={firstDishId} />
-      <DiscardChangesSheet guard={guard} />
+      <DiscardChangesSheet guard={form.guard} />
     </>
   );
 }

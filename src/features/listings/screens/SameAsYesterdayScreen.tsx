@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid';
 import { useState } from 'react';
 import { DiscardChangesSheet, useLeaveGuard } from '@components/forms';
 import { AppBar, ScrollScreen, Text } from '@components/ui';
@@ -25,7 +26,8 @@ export function SameAsYesterdayScreen() {
   );
   const [editedItems, setEditedItems] = useState<Record<number, BatchItem>>({});
   const guard = useLeaveGuard(Object.keys(editedItems).length > 0);
-  const { isPosting, post } = usePostDrafts(guard.allowLeave);
+  const [idempotencyKey] = useState(() => nanoid());
+  const { isPosting, post } = usePostDrafts(guard, idempotencyKey);
 
   // Another phone can edit or delete a dish while this screen is open.
   const items = initialItems.flatMap((initialItem, index) => {
