@@ -13,6 +13,9 @@ function refuseAction(type, reason) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('counts pending taps and messages in the Offline bar', async () => {
   const { services } = await renderWithProviders(<StatusBanners />);
 

@@ -12,6 +12,9 @@ async function renderBanner(status) {
   return services.push;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('explains before it requests permission', async () => {
   const push = await renderBanner('undetermined');
 

@@ -19,6 +19,9 @@ function pressStepper(direction) {
   );
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('shows a listing as ended from windowEnd, before the server ends it', async () => {
   await renderListing({ windowEnd: '2027-01-10T19:59:00Z' });
 

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { navigationRef } from '@app/navigation/navigationRef';
 import { createClock, createDish, createListing } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
@@ -15,6 +15,9 @@ async function renderScreen(
   fakeApi.respond('get', '/listings', { items: [], nextCursor: null });
   await renderWithProviders(NewListingScreen, options);
 }
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 it('shows the most-used dish first', async () => {
   await renderScreen(
@@ -107,13 +110,12 @@ it('erases the stored draft when it is posted', async () => {
 
 it('closes when a post succeeds while another screen covers it', async () => {
   await renderScreen([createDish()]);
-  let sendResponse;
-  const response = new Promise(resolve => (sendResponse = resolve));
-  fakeApi.respond('post', '/listings', () => response);
-  await pressButton('Post 1 portion');
-  await act(async () => navigationRef.navigate('Previous'));
+  fakeApi.respond('post', '/listings', () => {
+    navigationRef.navigate('Previous');
+    return createListing({ quantity: 1 });
+  });
 
-  sendResponse(createListing({ quantity: 1 }));
+  await pressButton('Post 1 portion');
   await screen.findByText('Posted');
 
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual([

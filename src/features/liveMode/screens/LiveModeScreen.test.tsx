@@ -50,6 +50,9 @@ function getRequestBodies(method, path) {
   return fakeApi.getRequests(method, path).map(({ body }) => body);
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('while Live mode is off', () => {
   it.each([
     ['no listing', []],

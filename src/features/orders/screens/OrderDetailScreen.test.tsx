@@ -27,6 +27,9 @@ function press(name, role = 'button') {
   return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 beforeEach(() =>
   fakeApi.respond('get', '/orders', { items: [], nextCursor: null }),
 );

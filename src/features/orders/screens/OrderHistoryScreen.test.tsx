@@ -9,6 +9,9 @@ const FIRST_PAGE = {
   nextCursor: 'second-page',
 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('loads the next page at the end of the list', async () => {
   const secondPage = {
     items: [

@@ -28,6 +28,9 @@ async function selectPeriod(name) {
   await screen.findByText(/Nothing sold/);
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it("opens on this week's totals", async () => {
   await renderSales();
 

@@ -25,6 +25,9 @@ function pressButton(name) {
   return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it.each([
   [{ status: 'paid' }, 'Paid 4 Jan'],
   [{ status: 'pending', paidAt: null }, 'On its way'],
