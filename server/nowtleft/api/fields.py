@@ -1,13 +1,14 @@
 """Request fields that accept input as people type it and refuse what PostgreSQL cannot store."""
 
 import re
+import unicodedata
 from datetime import UTC, date, datetime
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate
 
 UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
-INVISIBLE_CHARACTERS = re.compile("[\\s\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+INVISIBLE_CHARACTERS = re.compile("[\\s\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]")
 SUPPORTED_YEARS = range(2000, 2200)
 
 
@@ -35,7 +36,7 @@ class StorableString(fields.String):
 
 
 class Text(StorableString):
-    """Trimmed text. Line breaks become spaces unless is_multiline is set."""
+    """Trimmed text with composed accents. Line breaks become spaces unless is_multiline is set."""
 
     def __init__(
         self, *, max_length: int, min_length: int = 1, is_multiline: bool = False, **kwargs: Any
@@ -49,7 +50,7 @@ class Text(StorableString):
         if not remove_invisible_characters(text):
             return ""
         separator = "\n" if self.is_multiline else " "
-        return separator.join(text.strip().splitlines())
+        return separator.join(unicodedata.normalize("NFC", text).strip().splitlines())
 
 
 class EmailAddress(StorableString):
@@ -59,7 +60,8 @@ class EmailAddress(StorableString):
         self.validators += [validate.Email(error=message), validate.Length(max=254, error=message)]
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
-        words = super()._deserialize(value, *args, **kwargs).lower().split()
+        text = super()._deserialize(value, *args, **kwargs)
+        words = text.lower().replace("’", "'").split()
         return " ".join(map(remove_invisible_characters, words)).strip()
 
 

@@ -9,6 +9,7 @@ from nowtleft.errors import FieldError
 from nowtleft.geography import Coordinates, calculate_distance_km
 
 POSTCODE_PATTERN = re.compile(r"(?P<district>[A-Z]{1,2}[0-9][A-Z0-9]?)(?P<inward>[0-9][A-Z]{2})")
+DISTRICT_LEADING_ZERO = re.compile(r"(?<=[A-Z])0(?=[0-9])")
 OUTSIDE_CITIES_MESSAGE = "Sorry, we're only in Leeds and Hull for now."
 
 
@@ -57,12 +58,13 @@ def parse_postcode(typed_postcode: str, city_name: CityName) -> str:
     match = POSTCODE_PATTERN.fullmatch(remove_invisible_characters(typed_postcode).upper())
     if not match:
         raise FieldError("postcode", "Enter a full postcode, like LS1 6DE.")
-    city = next((city for city in CITIES.values() if city.has_district(match["district"])), None)
+    district = DISTRICT_LEADING_ZERO.sub("", match["district"])
+    city = next((city for city in CITIES.values() if city.has_district(district)), None)
     if city is None:
         raise FieldError("postcode", OUTSIDE_CITIES_MESSAGE)
     if city.name != city_name:
         raise FieldError("postcode", f"That postcode is in {city.name}, not {city_name}.")
-    return f"{match['district']} {match['inward']}"
+    return f"{district} {match['inward']}"
 
 
 def is_edge_postcode(postcode: str, city_name: CityName) -> bool:

@@ -1,7 +1,7 @@
 import pytest
 from marshmallow import ValidationError
 
-from nowtleft.api.fields import BoundedInteger, Text, Timestamp
+from nowtleft.api.fields import BoundedInteger, EmailAddress, Text, Timestamp
 
 
 @pytest.mark.parametrize("name", ["Grön Kafé", "Dill & Bay", "O'Neill’s", "👩‍🍳 Pie", "<b>Pie</b>"])
@@ -11,6 +11,19 @@ def test_text_is_kept_unchanged(name):
 
 def test_single_line_text_is_trimmed_and_unwrapped():
     assert Text(max_length=60).deserialize(" Leek\r\nsoup\n") == "Leek soup"
+
+
+def test_decomposed_accent_counts_as_one_character():
+    assert Text(max_length=4).deserialize("Cafe\u0301") == "Café"
+
+
+@pytest.mark.parametrize(
+    "address",
+    ["O’Neill@example.com", "\u2066o'neill@example.com\u2069", "o'nei\u00adll@example.com"],
+    ids=ascii,
+)
+def test_typed_or_pasted_email_address_is_normalized(address):
+    assert EmailAddress().deserialize(address) == "o'neill@example.com"
 
 
 @pytest.mark.parametrize("text", ["a\x00b", "\ud800", "   ", "\u200b"], ids=ascii)

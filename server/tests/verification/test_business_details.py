@@ -7,7 +7,7 @@ def check_details(vendor_client, **overrides):
     return vendor_client.post("/verification/check", json=BUSINESS_DETAILS | overrides)
 
 
-@pytest.mark.parametrize("postcode", ["ls16de", " LS1  6DE ", "ls1\u00a06de"])
+@pytest.mark.parametrize("postcode", ["ls16de", " LS1  6DE ", "ls1\u00a06de", "LS01 6DE"])
 def test_postcode_is_stored_in_canonical_form(vendor_client, postcode):
     assert post_verification(vendor_client, postcode=postcode).json["postcode"] == "LS1 6DE"
 
