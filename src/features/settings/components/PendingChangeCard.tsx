@@ -59,7 +59,7 @@ export function PendingChangeCard({ change }: PendingChangeCardProps) {
       <ConfirmSheet
         isVisible={isSheetVisible}
         title="Withdraw this change?"
-        message="Your approved address and hygiene details will stay as they are."
+        message="You'll keep your approved address, hygiene details and photos."
         confirmLabel="Yes, withdraw it"
         cancelLabel="Keep it"
         loading={withdrawal.isPending}
