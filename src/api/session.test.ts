@@ -1,5 +1,5 @@
 import { completeSignIn } from '@features/auth/hooks/useSignIn';
-import { setAppState } from '@testing/alertHarness';
+import { setAppState } from '@testing/device';
 import { createVendor } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { startTestApi, stopTestApi } from '@testing/testApi';

@@ -1,17 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
-import {
-  advanceTime,
-  createUnseenOrder,
-  renderKitchen,
-  saveOrder,
-  setAppState,
-} from '@testing/alertHarness';
+import { advanceTime, setAppState } from '@testing/device';
 import { createDish } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { createPlatformServices } from '@testing/fakeServices';
 import { fakeSocket } from '@testing/fakeSocket';
-import { createOrder } from '@testing/orderFactories';
+import { createOrder, createUnseenOrder } from '@testing/orderFactories';
+import { renderKitchen, saveOrder } from '@testing/renderKitchen';
 import { fillInput, pressControl } from '@testing/userActions';
 import { navigationRef } from './navigation/navigationRef';
 

@@ -1,8 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { advanceTime, renderKitchen } from '@testing/alertHarness';
 import { createMessages } from '@testing/chatFactories';
+import { advanceTime } from '@testing/device';
 import { createDish, createListing } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { createPlatformServices } from '@testing/fakeServices';
@@ -12,6 +12,7 @@ import {
   createStatement,
 } from '@testing/moneyFactories';
 import { createEndedOrder, createOrder } from '@testing/orderFactories';
+import { renderKitchen } from '@testing/renderKitchen';
 import { navigationRef } from './navigation/navigationRef';
 
 const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };

@@ -67,3 +67,16 @@ export function createEndedOrder(overrides: Partial<Order> = {}): Order {
     ...overrides,
   });
 }
+
+export function createUnseenOrder(overrides: Partial<Order> = {}): Order {
+  return createOrder({ isPlacementUnseen: true, ...overrides });
+}
+
+export function createArrivedOrder(overrides: Partial<Order> = {}): Order {
+  return createOrder({
+    arrivedAt: '2027-01-10T19:59:00Z',
+    isArrivalUnseen: true,
+    version: 2,
+    ...overrides,
+  });
+}

@@ -2,19 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Vibration } from 'react-native';
 import { signOut } from '@features/auth/signOut';
 import { markOrderReady } from '@features/orders/orderActions';
-import {
-  advanceTime,
-  createArrivedOrder,
-  createUnseenOrder,
-  publishOrder,
-  renderKitchen,
-  saveOrder,
-  setAppState,
-} from '@testing/alertHarness';
 import { createMessage, createUnreadFields } from '@testing/chatFactories';
+import { advanceTime, setAppState } from '@testing/device';
 import { createListing, createVendor } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
-import { createOrder } from '@testing/orderFactories';
+import {
+  createArrivedOrder,
+  createOrder,
+  createUnseenOrder,
+} from '@testing/orderFactories';
+import { publishOrder, renderKitchen, saveOrder } from '@testing/renderKitchen';
 import { stopTestApi } from '@testing/testApi';
 
 function getNotifications({ push }) {

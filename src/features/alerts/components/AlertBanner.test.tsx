@@ -1,16 +1,15 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { navigationRef } from '@app/navigation/navigationRef';
-import {
-  advanceTime,
-  createArrivedOrder,
-  createUnseenOrder,
-  publishOrder,
-  renderKitchen,
-} from '@testing/alertHarness';
 import { createUnreadFields } from '@testing/chatFactories';
+import { advanceTime } from '@testing/device';
 import { fakeApi } from '@testing/fakeApi';
 import { createFakeServices } from '@testing/fakeServices';
-import { createOrder } from '@testing/orderFactories';
+import {
+  createArrivedOrder,
+  createOrder,
+  createUnseenOrder,
+} from '@testing/orderFactories';
+import { publishOrder, renderKitchen } from '@testing/renderKitchen';
 import { stopTestApi } from '@testing/testApi';
 
 const params = { orderId: 'order-1' };

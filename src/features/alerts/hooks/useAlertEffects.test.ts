@@ -1,16 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { signOut } from '@features/auth/signOut';
-import {
-  advanceTime,
-  publishOrder,
-  renderKitchen,
-  saveOrder,
-  setAppState,
-} from '@testing/alertHarness';
+import { advanceTime, setAppState } from '@testing/device';
 import { createListing } from '@testing/factories';
 import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
 import { createEndedOrder, createOrder } from '@testing/orderFactories';
+import { publishOrder, renderKitchen, saveOrder } from '@testing/renderKitchen';
 import { stopTestApi } from '@testing/testApi';
 
 beforeEach(() => {

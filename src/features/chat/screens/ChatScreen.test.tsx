@@ -1,15 +1,11 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { navigationRef } from '@app/navigation/navigationRef';
-import {
-  advanceTime,
-  publishOrder,
-  renderKitchen,
-  setAppState,
-} from '@testing/alertHarness';
 import { createMessage, createUnreadFields } from '@testing/chatFactories';
+import { advanceTime, setAppState } from '@testing/device';
 import { fakeApi } from '@testing/fakeApi';
 import { fakeSocket } from '@testing/fakeSocket';
 import { createEndedOrder, createOrder } from '@testing/orderFactories';
+import { publishOrder, renderKitchen } from '@testing/renderKitchen';
 import { stopTestApi } from '@testing/testApi';
 
 const MESSAGES_PATH = '/orders/{order_id}/messages';

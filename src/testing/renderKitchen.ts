@@ -1,13 +1,10 @@
-import { jest } from '@jest/globals';
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import type { NativeEventSubscription } from 'react-native';
 import type { Listing } from '@api/endpoints/listings';
 import type { Order } from '@api/endpoints/orders';
+import { advanceTime } from './device';
 import { fakeApi } from './fakeApi';
 import type { FakeServices } from './fakeServices';
 import { fakeSocket } from './fakeSocket';
-import { createOrder } from './orderFactories';
 import { renderApp } from './renderApp';
 import type { TestApiOptions } from './testApi';
 
@@ -17,36 +14,6 @@ interface KitchenOptions extends TestApiOptions {
 }
 
 let serverOrders: Order[] = [];
-
-export function createUnseenOrder(overrides: Partial<Order> = {}): Order {
-  return createOrder({ isPlacementUnseen: true, ...overrides });
-}
-
-export function createArrivedOrder(overrides: Partial<Order> = {}): Order {
-  return createOrder({
-    arrivedAt: '2027-01-10T19:59:00Z',
-    isArrivalUnseen: true,
-    version: 2,
-    ...overrides,
-  });
-}
-
-/** Requires Jest's fake timers. */
-export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Also notifies the listeners that have not been removed. */
-export function setAppState(appState: 'active' | 'background'): void {
-  AppState.currentState = appState;
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  calls.forEach(([, listener], index) => {
-    const { remove } = results[index].value as NativeEventSubscription;
-    if (jest.mocked(remove).mock.calls.length === 0) {
-      act(() => listener(appState));
-    }
-  });
-}
 
 /** Changes what the server returns for `order`, without an event. */
 export function saveOrder(order: Order): void {
