@@ -42,6 +42,20 @@ it("follows the server's time when the device clock is wrong", async () => {
   expect(screen.getByText('2027-01-10 20:02')).toBeOnTheScreen();
 });
 
+it('applies a new offset before the next tick', async () => {
+  await renderWithProviders(ClockText);
+  fakeApi.respond(
+    'get',
+    '/clock',
+    createClock({ now: '2027-01-10T21:30:00Z' }),
+  );
+
+  await act(() => queryClient.invalidateQueries());
+  await advanceTime(100);
+
+  expect(screen.getByText('2027-01-10 21:30')).toBeOnTheScreen();
+});
+
 it('fetches the new day at midnight', async () => {
   await renderAcrossMidnight();
 
