@@ -24,6 +24,9 @@ async function confirmChange(password) {
   await pressButton('Continue');
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 beforeEach(() =>
   fakeApi.respond('post', '/payouts/onboarding-link', {
     url: 'https://provider.test/link',
