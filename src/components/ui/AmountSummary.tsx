@@ -7,30 +7,25 @@ import { AmountRow } from './AmountRow';
 import { Divider } from './Divider';
 
 interface AmountSummaryProps {
-  gross: string;
-  /** Formatted without a sign; the row adds the minus unless it is zero. */
-  fee: string;
-  net: string;
+  amounts: { grossPence: number; feePence: number; netPence: number };
   grossLabel?: string;
   netLabel?: string;
 }
 
 export function AmountSummary({
-  gross,
-  fee,
-  net,
+  amounts: { grossPence, feePence, netPence },
   grossLabel = 'Gross sales',
   netLabel = 'Net',
 }: AmountSummaryProps) {
   return (
     <View style={styles.summary}>
-      <AmountRow label={grossLabel} amount={gross} />
+      <AmountRow label={grossLabel} amount={formatPence(grossPence)} />
       <AmountRow
         label="Nowtleft fee (10%)"
-        amount={fee === formatPence(0) ? fee : `−${fee}`}
+        amount={`${feePence ? '−' : ''}${formatPence(feePence)}`}
       />
       <Divider />
-      <AmountRow label={netLabel} amount={net} isTotal />
+      <AmountRow label={netLabel} amount={formatPence(netPence)} isTotal />
     </View>
   );
 }

@@ -8,11 +8,13 @@ interface OrderAmountsProps {
 }
 
 export function OrderAmounts({ order }: OrderAmountsProps) {
-  const sale = formatPence(order.itemTotalPence);
   if (!isOrderOpen(order) && order.payableAt === null) {
     return (
       <Card role="group" aria-label="Amounts">
-        <AmountRow label="Order value" amount={sale} />
+        <AmountRow
+          label="Order value"
+          amount={formatPence(order.itemTotalPence)}
+        />
         <Divider />
         <AmountRow label="You earn" amount={formatPence(0)} isTotal />
       </Card>
@@ -23,10 +25,12 @@ export function OrderAmounts({ order }: OrderAmountsProps) {
     <Card role="group" aria-label="Amounts">
       <AmountSummary
         grossLabel="Sale"
-        gross={sale}
-        fee={formatPence(order.platformFeePence)}
         netLabel="You earn"
-        net={formatPence(order.vendorNetPence)}
+        amounts={{
+          grossPence: order.itemTotalPence,
+          feePence: order.platformFeePence,
+          netPence: order.vendorNetPence,
+        }}
       />
       {order.fulfilment === 'delivery' && (
         <Text variant="caption" tone="secondary">

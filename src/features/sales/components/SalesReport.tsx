@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { useClock } from '@api/serverClock';
 import { radii } from '@app/theme';
-import { Card, Divider, Skeleton, SkeletonGroup } from '@components/ui';
+import {
+  AmountSummary,
+  Card,
+  Divider,
+  Skeleton,
+  SkeletonGroup,
+} from '@components/ui';
 import { formatEarningsLabel } from '../salesText';
-import { AmountBreakdown } from './AmountBreakdown';
 import { DishSalesSection } from './DishSalesSection';
 import { HeadlineAmount } from './HeadlineAmount';
 import { ImpactTiles } from './ImpactTiles';
@@ -38,7 +43,7 @@ export function SalesReport({
           onSelectDate={onSelectDate}
         />
         <Divider />
-        <AmountBreakdown amounts={totals} />
+        <AmountSummary amounts={totals} />
       </Card>
       <ImpactTiles totals={totals} />
       {children}

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { StatementDetail } from '@api/endpoints/statements';
 import { spacing } from '@app/theme';
-import { Card, SectionHeader, Text } from '@components/ui';
-import { AmountBreakdown } from '@features/sales/components/AmountBreakdown';
+import { AmountSummary, Card, SectionHeader, Text } from '@components/ui';
 import { HeadlineAmount } from '@features/sales/components/HeadlineAmount';
 import { getDisplayStatus, getLabelExplanations } from '../statementText';
 import { FailedPayoutCard } from './FailedPayoutCard';
@@ -37,7 +36,7 @@ export function StatementSummary({
         />
       )}
       <Card>
-        <AmountBreakdown amounts={statement} />
+        <AmountSummary amounts={statement} />
       </Card>
       <SectionHeader title="Orders" count={statement.orderCount} />
       {getLabelExplanations(statement.lines).map(explanation => (
