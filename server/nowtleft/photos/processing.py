@@ -26,22 +26,15 @@ register_heif_opener()
 def process_photo(upload: FileStorage, field_name: str) -> bytes:
     if upload.stream.seek(0, os.SEEK_END) > MAXIMUM_PHOTO_BYTES:
         raise FieldError(field_name, f"Choose a photo under {MAXIMUM_PHOTO_MEGABYTES} MB.")
-    result = run_in_thread_pool(lambda: convert_or_describe_error(upload.stream))
-    if isinstance(result, str):
-        raise FieldError(field_name, result)
-    return result
-
-
-def convert_or_describe_error(stream: IO[bytes]) -> bytes | str:
-    """Return the JPEG or an error message. gevent would log an exception raised in its pool."""
     try:
-        return convert_to_jpeg(stream)
+        return run_in_thread_pool(lambda: convert_to_jpeg(upload.stream))
     except Image.DecompressionBombError:
-        return f"Choose a photo under {MAXIMUM_MEGAPIXELS} megapixels."
+        message = f"Choose a photo under {MAXIMUM_MEGAPIXELS} megapixels."
     except UnidentifiedImageError:
-        return "That file isn't a photo we can use. Choose a JPEG, PNG, WebP or HEIC."
+        message = "That file isn't a photo we can use. Choose a JPEG, PNG, WebP or HEIC."
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError):
-        return "That photo is damaged. Please choose another."
+        message = "That photo is damaged. Please choose another."
+    raise FieldError(field_name, message)
 
 
 def convert_to_jpeg(stream: IO[bytes]) -> bytes:

@@ -7,7 +7,6 @@ from threading import BoundedSemaphore
 from typing import TypeVar
 from uuid import UUID, uuid4
 
-import gevent
 from flask import Flask, Response, current_app
 from fsspec.core import url_to_fs
 from fsspec.implementations.dirfs import DirFileSystem
@@ -16,6 +15,7 @@ from fsspec.implementations.local import LocalFileSystem
 from nowtleft.config import Config, get_config
 from nowtleft.database import call_after_commit, call_after_rollback
 from nowtleft.errors import NotFoundError
+from nowtleft.thread_pool import call_in_native_thread
 
 Result = TypeVar("Result")
 
@@ -46,19 +46,8 @@ def get_file_system() -> DirFileSystem:
 def call_file_system(operation: Callable[[DirFileSystem], Result]) -> Result:
     """Use a native thread: an object store's asyncio driver cannot be called from gevent's."""
     file_system = get_file_system()
-
-    def capture_outcome() -> Result | Exception:
-        # gevent would also log a raised exception as unhandled.
-        try:
-            return operation(file_system)
-        except Exception as error:
-            return error
-
     with call_semaphore:
-        outcome = gevent.get_hub().threadpool.apply(capture_outcome)
-    if isinstance(outcome, Exception):
-        raise outcome
-    return outcome
+        return call_in_native_thread(lambda: operation(file_system))
 
 
 def get_photo_path(kind: PhotoKind, photo_id: UUID) -> str:
