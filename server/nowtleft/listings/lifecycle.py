@@ -21,6 +21,7 @@ SELECT_FOR_UPDATE = (
 SELECT_FOR_UPDATE_BY_ID = SELECT_FOR_UPDATE.where(Listing.id == bindparam("listing_id"))
 RELOAD_VENDOR = selectinload(Listing.vendor)
 """A request loads its vendor before the lock, and the marketplace must not get that old copy."""
+SELECT_FOR_UPDATE_RELOADING_VENDOR = SELECT_FOR_UPDATE_BY_ID.options(RELOAD_VENDOR)
 
 UNLOCKED_LISTING = aliased(Listing)
 SELECT_FOR_UPDATE_WITH_VENDOR = (
@@ -40,8 +41,7 @@ def refresh_stale_dish(listing: Listing) -> None:
 
 def lock_listing(listing_id: UUID, vendor_id: UUID | None = None) -> Listing:
     """Reload the listing, dish and vendor under a row lock. If given, vendor_id must own it."""
-    statement = SELECT_FOR_UPDATE_BY_ID.options(RELOAD_VENDOR)
-    listing = db.session.scalar(statement, {"listing_id": listing_id})
+    listing = db.session.scalar(SELECT_FOR_UPDATE_RELOADING_VENDOR, {"listing_id": listing_id})
     if listing is None or vendor_id not in (None, listing.vendor_id):
         raise NotFoundError("listing")
     refresh_stale_dish(listing)
