@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from marshmallow import Schema, fields
+from marshmallow import Schema, fields, post_load
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -13,6 +13,20 @@ def convert_to_camel_case(name: str) -> str:
 class RequestSchema(Schema):
     def on_bind_field(self, field_name: str, field: fields.Field[Any]) -> None:
         field.data_key = field.data_key or convert_to_camel_case(field_name)
+
+
+class NullOmittingSchema(RequestSchema):
+    """Loads a null as an omitted field, unless the field's name is in kept_null_names."""
+
+    kept_null_names: tuple[str, ...] = ()
+
+    @post_load
+    def omit_null_values(self, body: dict[str, Any], **_: Any) -> dict[str, Any]:
+        return {
+            name: value
+            for name, value in body.items()
+            if value is not None or name in self.kept_null_names
+        }
 
 
 class ResponseSchema(RequestSchema):

@@ -5,7 +5,7 @@ from marshmallow import fields, validate
 from nowtleft.api.fields import BoundedInteger, Text, Timestamp
 from nowtleft.api.idempotency import IdempotencyKey
 from nowtleft.api.pagination import PageSchema
-from nowtleft.api.schemas import RequestSchema, ResponseSchema
+from nowtleft.api.schemas import NullOmittingSchema, RequestSchema, ResponseSchema
 from nowtleft.orders.models import SenderRole
 from nowtleft.orders.schemas import MessagePreviewSchema
 
@@ -54,7 +54,7 @@ class PlatformMessageRequestSchema(BaseMessageRequestSchema):
     sender_role = PlatformRole(required=True)
 
 
-class ReadRequestSchema(RequestSchema):
+class ReadRequestSchema(NullOmittingSchema):
     up_to_sequence = BoundedInteger(0, MAXIMUM_SEQUENCE, allow_none=True)
 
 

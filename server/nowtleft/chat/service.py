@@ -9,7 +9,7 @@ from sqlalchemy import and_, delete, select, update
 
 from nowtleft.api.pagination import Page, fetch_page
 from nowtleft.chat.models import ChatMessage
-from nowtleft.chat.schemas import ChatMessageSchema, ReadReceiptSchema
+from nowtleft.chat.schemas import MAXIMUM_SEQUENCE, ChatMessageSchema, ReadReceiptSchema
 from nowtleft.clock import get_now
 from nowtleft.database import db
 from nowtleft.errors import ConflictError
@@ -100,12 +100,10 @@ def send_platform_message(
 
 
 def mark_messages_read(
-    order: Order, reader_role: SenderRole, up_to_sequence: int | None = None
+    order: Order, reader_role: SenderRole, up_to_sequence: int = MAXIMUM_SEQUENCE
 ) -> None:
     """The vendor reads the customer's and rider's messages; either of them reads the vendor's."""
     require_participant(order, reader_role)
-    if up_to_sequence is None:
-        up_to_sequence = order.message_count
     now = get_now()
     is_vendor_reading = reader_role == SenderRole.VENDOR
     is_from_vendor = ChatMessage.sender_role == SenderRole.VENDOR

@@ -1,12 +1,11 @@
 from decimal import ROUND_HALF_UP, Decimal
-from typing import Any
 
 from flask_smorest.fields import Upload
-from marshmallow import fields, post_load, validate
+from marshmallow import fields, validate
 
 from nowtleft.api.fields import BoundedInteger, Text
 from nowtleft.api.pagination import PageSchema
-from nowtleft.api.schemas import RequestSchema, ResponseSchema
+from nowtleft.api.schemas import NullOmittingSchema, RequestSchema, ResponseSchema
 from nowtleft.dishes.models import Allergen, Category, DietaryTag, ListingFulfilment
 
 MAXIMUM_DESCRIPTION_LENGTH = 200
@@ -21,7 +20,9 @@ class Description(Text):
         )
 
 
-class DishRequestSchema(RequestSchema):
+class DishRequestSchema(NullOmittingSchema):
+    kept_null_names = ("custom_co2_per_portion_kg",)
+
     name = Text(min_length=2, max_length=60, required=True)
     category = fields.Enum(Category, by_value=True, required=True)
     dietary_tags = fields.List(fields.Enum(DietaryTag, by_value=True), allow_none=True)
@@ -51,15 +52,6 @@ class DishRequestSchema(RequestSchema):
             "maximum": 50,
         },
     )
-
-    @post_load
-    def omit_null_values(self, body: dict[str, Any], **_: Any) -> dict[str, Any]:
-        """Keep only a null co2PerPortionKg, which restores the category's estimate."""
-        return {
-            name: value
-            for name, value in body.items()
-            if value is not None or name == "custom_co2_per_portion_kg"
-        }
 
 
 class DishUpdateRequestSchema(DishRequestSchema):

@@ -69,14 +69,13 @@ def build_listing(dish: Dish, draft: Draft, now: datetime) -> Listing:
         "window_start": now,
         "description": dish.default_description,
     }
-    values = {name: value for name, value in draft.items() if value is not None}
     return Listing(
         vendor_id=dish.vendor_id,
         dish=dish,
         dish_version=dish.version,
         menu_price_pence=dish.menu_price_pence,
         created_at=now,
-        **defaults | values,
+        **defaults | draft,
     )
 
 

@@ -83,7 +83,7 @@ def update_listing(body: dict[str, Any], headers: dict[str, Any], listing_id: UU
 
     Send an Idempotency-Key with quantityChange, so that a retry is applied once.
     """
-    return service.update_listing(get_current_vendor().id, listing_id, **headers, **body)
+    return service.update_listing(get_current_vendor().id, listing_id, body, **headers)
 
 
 @blueprint.delete("/listings/<uuid:listing_id>")

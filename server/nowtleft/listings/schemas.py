@@ -5,7 +5,7 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 from nowtleft.api.fields import BoundedInteger, Timestamp, validate_year
 from nowtleft.api.idempotency import IdempotencyKey
 from nowtleft.api.pagination import PageQuerySchema, PageSchema
-from nowtleft.api.schemas import RequestSchema, ResponseSchema
+from nowtleft.api.schemas import NullOmittingSchema, RequestSchema, ResponseSchema
 from nowtleft.dishes.schemas import Description, DishSummarySchema
 from nowtleft.listings.models import ListingFulfilment, ListingStatus
 from nowtleft.listings.rules import MAXIMUM_QUANTITY, QUANTITY_RANGE_MESSAGE
@@ -18,7 +18,7 @@ class Quantity(BoundedInteger):
         super().__init__(1, MAXIMUM_QUANTITY, QUANTITY_RANGE_MESSAGE, **kwargs)
 
 
-class ListingDraftSchema(RequestSchema):
+class ListingDraftSchema(NullOmittingSchema):
     dish_id = fields.UUID(required=True)
     quantity = Quantity(required=True)
     price_pence = fields.Integer(
@@ -45,7 +45,7 @@ class ListingBatchRequestSchema(RequestSchema):
     client_id = IdempotencyKey(allow_none=True)
 
 
-class ListingUpdateRequestSchema(RequestSchema):
+class ListingUpdateRequestSchema(NullOmittingSchema):
     quantity = Quantity(allow_none=True)
     quantity_change = BoundedInteger(
         -MAXIMUM_QUANTITY,

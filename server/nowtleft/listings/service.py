@@ -1,6 +1,7 @@
 """Reading and editing a vendor's listings."""
 
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -55,23 +56,15 @@ def claim_idempotency_key(listing: Listing, idempotency_key: str) -> bool:
 
 
 def update_listing(
-    vendor_id: UUID,
-    listing_id: UUID,
-    idempotency_key: str | None,
-    quantity: int | None = None,
-    quantity_change: int | None = None,
-    price_pence: int | None = None,
-    description: str | None = None,
+    vendor_id: UUID, listing_id: UUID, values: dict[str, Any], idempotency_key: str | None
 ) -> Listing:
     listing = lock_listing(listing_id, vendor_id)
     if idempotency_key and not claim_idempotency_key(listing, idempotency_key):
         return listing
     if listing.has_ended(get_now()):
         raise ConflictError("listing_ended", "This listing has ended, so it can't be changed.")
-    if quantity is None:
-        quantity = listing.quantity + (quantity_change or 0)
-    if price_pence is None:
-        price_pence = listing.price_pence
+    quantity = values.get("quantity", listing.quantity + values.get("quantity_change", 0))
+    price_pence = values.get("price_pence", listing.price_pence)
     rules.raise_field_errors(
         {
             "quantity": rules.find_quantity_error(quantity, listing.sold_count),
@@ -80,7 +73,6 @@ def update_listing(
     )
     listing.quantity = quantity
     listing.price_pence = price_pence
-    if description is not None:
-        listing.description = description
+    listing.description = values.get("description", listing.description)
     record_listing_change(listing)
     return listing

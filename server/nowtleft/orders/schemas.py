@@ -5,7 +5,7 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 from nowtleft.api.fields import BoundedInteger, Digits, Text, Timestamp
 from nowtleft.api.idempotency import IdempotencyKey
 from nowtleft.api.pagination import MAXIMUM_PAGE_SIZE, PageLimit, PageQuerySchema, PageSchema
-from nowtleft.api.schemas import RequestSchema, ResponseSchema
+from nowtleft.api.schemas import NullOmittingSchema, RequestSchema, ResponseSchema
 from nowtleft.config import RefundPolicy
 from nowtleft.dishes.models import Allergen, Category
 from nowtleft.orders.models import (
@@ -113,7 +113,7 @@ class CollectedRequestSchema(ReadyRequestSchema):
     pickup_code = Digits(4, 4, PICKUP_CODE_MESSAGE, allow_none=True)
 
 
-class CancelRequestSchema(RequestSchema):
+class CancelRequestSchema(NullOmittingSchema):
     reason = Text(max_length=200, required=True)
     should_end_listing = fields.Boolean(data_key="endListing", allow_none=True)
 

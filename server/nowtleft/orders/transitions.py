@@ -121,7 +121,7 @@ def mark_no_show(order: Order) -> None:
 
 
 def cancel_order(
-    order_id: UUID, access: Access, reason: str, *, should_end_listing: bool | None = None
+    order_id: UUID, access: Access, reason: str, *, should_end_listing: bool = False
 ) -> Order:
     """Take order_id rather than a locked order, because the listing must be locked first."""
     listing = lock_listing(get_order(order_id, access).listing_id)
@@ -142,5 +142,5 @@ def cancel_order(
     end_order(order, OrderStatus.CANCELLED, now)
     set_alerts_seen(order, now)
     record_order_change(order)
-    release_stock(listing, order.quantity, should_end_listing=bool(should_end_listing))
+    release_stock(listing, order.quantity, should_end_listing=should_end_listing)
     return order
