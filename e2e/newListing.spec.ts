@@ -181,47 +181,41 @@ test('a typed price is read as people write it', async ({ vendor, phone }) => {
   }
 });
 
-test('posting offline keeps the draft for when the connection returns', async ({
-  vendor,
-  phone,
-}) => {
-  await createDish(vendor);
-  const page = await phone.open(vendor);
-  await startListing(page, 'Katsu curry');
-  await getButton(page, 'Increase portions').click();
-  await phone.goOffline();
+test.describe('a listing that was posted offline', () => {
+  test.beforeEach(async ({ vendor, phone }) => {
+    await createDish(vendor);
+    const page = await phone.open(vendor);
+    await startListing(page, 'Katsu curry');
+    await getButton(page, 'Increase portions').click();
+    await phone.goOffline();
+    await getButton(page, 'Post 2 portions').click();
+    await expect(page.getByText('Your draft is still here.')).toBeVisible();
+    await phone.goOnline();
+  });
 
-  await getButton(page, 'Post 2 portions').click();
-  await expect(page.getByText('Your draft is still here.')).toBeVisible();
-  await phone.goOnline();
-  await getButton(page, 'Post 2 portions').click();
+  test('posting offline keeps the draft for when the connection returns', async ({
+    page,
+  }) => {
+    await getButton(page, 'Post 2 portions').click();
 
-  await expect(getListingCard(page, 'Katsu curry')).toContainText(
-    '0 of 2 sold',
-  );
-});
+    await expect(getListingCard(page, 'Katsu curry')).toContainText(
+      '0 of 2 sold',
+    );
+  });
 
-test('a draft that could not be posted survives a restart', async ({
-  vendor,
-  phone,
-}) => {
-  await createDish(vendor);
-  const page = await phone.open(vendor);
-  await startListing(page, 'Katsu curry');
-  await getButton(page, 'Increase portions').click();
-  await phone.goOffline();
-  await getButton(page, 'Post 2 portions').click();
-  await expect(page.getByText('Your draft is still here.')).toBeVisible();
+  test('a draft that could not be posted survives a restart', async ({
+    page,
+    phone,
+  }) => {
+    await phone.restart();
+    await getButton(page, 'New listing').click();
 
-  await phone.goOnline();
-  await phone.restart();
-  await getButton(page, 'New listing').click();
-
-  await expect(page.getByText('We kept your draft.')).toBeVisible();
-  await getButton(page, 'Post 2 portions').click();
-  await expect(getListingCard(page, 'Katsu curry')).toContainText(
-    '0 of 2 sold',
-  );
+    await expect(page.getByText('We kept your draft.')).toBeVisible();
+    await getButton(page, 'Post 2 portions').click();
+    await expect(getListingCard(page, 'Katsu curry')).toContainText(
+      '0 of 2 sold',
+    );
+  });
 });
 
 test('posting again after a lost response creates one listing', async ({

@@ -25,6 +25,7 @@ const BURST_SIZE = 4;
 const BURST_COUNT = VENDOR_COUNT * Math.ceil(LISTING_QUANTITY / BURST_SIZE);
 const BURST_INTERVAL_MS = 550;
 const FAULT_BURST_INDEX = 3;
+const BURSTS_PER_CODE_REQUEST = 3;
 const DELIVERY_LIMIT_MS = 12_000;
 
 /** Sells out one listing of each vendor, and starts `fault` while a burst is in flight. */
@@ -46,7 +47,7 @@ async function placeOrdersDuringFault(
     for (let count = 0; count < BURST_SIZE; count++) {
       placements.push(placeOrderWithRetries(stack.apiProxy.url, listingId));
     }
-    if (index % FAULT_BURST_INDEX === 0) {
+    if (index % BURSTS_PER_CODE_REQUEST === 0) {
       recipients.push(requestCode(stack.apiProxy.url));
     }
     if (index === FAULT_BURST_INDEX) {

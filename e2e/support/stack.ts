@@ -23,6 +23,16 @@ const WORKER_COMMAND =
 export type Environment = Record<string, string>;
 
 /** Returns the origin of a free loopback port. */
+export async function stopProcess(
+  child: ChildProcess,
+  signal: NodeJS.Signals,
+): Promise<void> {
+  // `kill` returns false for a process that has already exited.
+  if (child.kill(signal)) {
+    await once(child, 'exit');
+  }
+}
+
 export async function findFreeUrl(): Promise<string> {
   return `http://${HOST}:${await probePort(HOST, 0)}`;
 }
@@ -60,8 +70,7 @@ export class Stack {
 
   async stop(): Promise<void> {
     await Promise.all(
-      // `kill` returns false for a process that has already exited.
-      this.processes.map(child => child.kill('SIGINT') && once(child, 'exit')),
+      this.processes.map(child => stopProcess(child, 'SIGINT')),
     );
     await fs.rm(this.photoDirectory, { recursive: true, force: true });
     await this.runModule('dev.remove_test_stack', this.name);

@@ -1,6 +1,5 @@
 import { execFile, execFileSync, spawn } from 'node:child_process';
 import type { ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -9,18 +8,9 @@ import { promisify } from 'node:util';
 import { test as base, expect } from '@playwright/test';
 
 import { isListening, probePort } from '../../../dev/scripts/network';
-import { HOST } from '../../support/stack';
+import { HOST, stopProcess } from '../../support/stack';
 
 export const runProgram = promisify(execFile);
-
-export async function stopProcess(
-  child: ChildProcess,
-  signal: NodeJS.Signals,
-): Promise<void> {
-  if (child.kill(signal)) {
-    await once(child, 'exit');
-  }
-}
 
 function readOutput(program: string, ...programArguments: string[]): string {
   return execFileSync(program, programArguments, { encoding: 'utf8' }).trim();

@@ -8,7 +8,8 @@ import { expect } from '@playwright/test';
 import { ApiClient } from '../../support/api';
 import type { TestVendor } from '../../support/api';
 import { ProductionStack } from '../../support/productionStack';
-import { test as base, runProgram, stopProcess } from './dataServers';
+import { stopProcess } from '../../support/stack';
+import { test as base, runProgram } from './dataServers';
 import type { DataServers } from './dataServers';
 import { FaultProxy } from './faultProxy';
 

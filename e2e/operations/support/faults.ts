@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { stopProcess } from './dataServers';
+import { stopProcess } from '../../support/stack';
 import { listChildProcessIds } from './faultStack';
 import type { FaultStack } from './faultStack';
 

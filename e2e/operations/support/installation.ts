@@ -10,13 +10,12 @@ import {
   getServerProgramPath,
 } from '../../../dev/scripts/environment';
 import { waitForUrl } from '../../../dev/scripts/network';
-import { HOST, Stack, findFreeUrl } from '../../support/stack';
+import { HOST, Stack, findFreeUrl, stopProcess } from '../../support/stack';
 import type { Environment } from '../../support/stack';
 import {
   test as base,
   getPostgresProgramPath,
   runProgram,
-  stopProcess,
 } from './dataServers';
 import type { DataServers } from './dataServers';
 

@@ -6,7 +6,7 @@ import { PLATFORM_HEADERS } from './faultStack';
 export const REQUEST_TIMEOUT_MS = 10_000;
 const PLATFORM_RETRY_DELAY_MS = 500;
 
-export interface Answer {
+export interface HttpResult {
   status: number;
   body: any;
 }
@@ -20,7 +20,7 @@ export async function attemptRequest(
   url: string,
   headers: Record<string, string>,
   body?: object,
-): Promise<Answer | null> {
+): Promise<HttpResult | null> {
   try {
     const response = await fetch(url, {
       method: body ? 'POST' : 'GET',
@@ -29,19 +29,19 @@ export async function attemptRequest(
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     const text = await response.text();
-    const answer = { status: response.status, body: text && JSON.parse(text) };
-    return isTransientStatus(answer.status) ? null : answer;
+    const result = { status: response.status, body: text && JSON.parse(text) };
+    return isTransientStatus(result.status) ? null : result;
   } catch {
     return null;
   }
 }
 
-export interface Placement extends Answer {
+export interface Placement extends HttpResult {
   retryCount: number;
   durationMs: number;
 }
 
-/** Orders one portion as the customer backend does: it repeats the key until it has an answer. */
+/** Orders one portion as the customer backend does: it repeats the key until it has a response. */
 export async function placeOrderWithRetries(
   apiUrl: string,
   listingId: string,
@@ -58,14 +58,14 @@ export async function placeOrderWithRetries(
     customerInitial: 'S',
   };
   for (let retryCount = 0; ; retryCount++) {
-    const answer = await attemptRequest(
+    const result = await attemptRequest(
       `${apiUrl}/platform/orders`,
       headers,
       body,
     );
-    if (answer) {
+    if (result) {
       return {
-        ...answer,
+        ...result,
         retryCount,
         durationMs: performance.now() - startTime,
       };
@@ -86,6 +86,6 @@ export function formatSeconds(milliseconds: number): string {
 /** Requests a sign-in code for a new address, and returns the address if it was acknowledged. */
 export async function requestCode(apiUrl: string): Promise<string | null> {
   const email = `chef-${crypto.randomUUID()}@example.com`;
-  const answer = await attemptRequest(`${apiUrl}/auth/code`, {}, { email });
-  return answer?.status === 202 ? email : null;
+  const result = await attemptRequest(`${apiUrl}/auth/code`, {}, { email });
+  return result?.status === 202 ? email : null;
 }

@@ -100,12 +100,12 @@ export class VendorClient {
     const orders: Order[] = [];
     let cursor: string | null = '';
     while (cursor !== null) {
-      const answer = await this.request(
+      const result = await this.request(
         `/orders?${new URLSearchParams({ cursor })}`,
       );
-      this.hasFetchFailed = !answer;
-      orders.push(...(answer?.body.items ?? []));
-      cursor = answer?.body.nextCursor ?? null;
+      this.hasFetchFailed = !result;
+      orders.push(...(result?.body.items ?? []));
+      cursor = result?.body.nextCursor ?? null;
     }
     this.isFetching = false;
     if (!this.hasFetchFailed) {
@@ -150,7 +150,7 @@ export class VendorClient {
     this.isSending = false;
   }
 
-  /** Resolves to the status, or to undefined when there was no answer. */
+  /** Resolves to the status, or to undefined when there was no response. */
   private async sendTap({
     type,
     order,
@@ -158,11 +158,11 @@ export class VendorClient {
   }: Tap): Promise<number | undefined> {
     if (type !== 'chat') {
       const pickupCode = type === 'collected' ? order.pickupCode : undefined;
-      const answer = await this.request(`/orders/${order.id}/${type}`, {
+      const result = await this.request(`/orders/${order.id}/${type}`, {
         occurredAt,
         pickupCode,
       });
-      return answer?.status;
+      return result?.status;
     }
     if (!this.socket.connected) {
       return undefined;
